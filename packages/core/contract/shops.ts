@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { BADGES } from '../rules/ratings';
+import { SHOP_STATUSES, SHOP_TYPES } from '../rules/shops';
+import type { EndpointTable, ErrorTable } from './endpoint';
+import { id, isoTime, latitudeInJapan, line, longitudeInJapan } from './fields';
+
+export const shopSummary = z.object({
+  id,
+  name: z.string(),
+  type: z.enum(SHOP_TYPES),
+  address: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  ratingAvg: z.number(),
+  reviewCount: z.int(),
+  /** Strongest first. */
+  badges: z.array(z.enum(BADGES)),
+});
+export type ShopSummary = z.output<typeof shopSummary>;
+
+/** One opening: `day` 0 is Sunday, and a `close` at or before `open` falls on the next day. */
+export const opening = z.object({ day: z.int(), open: z.string(), close: z.string() });
+export type Opening = z.output<typeof opening>;
+
+export const shop = shopSummary.extend({
+  phone: z.string(),
+  hours: z.array(opening),
+  photoUrls: z.array(z.string()),
+  status: z.enum(SHOP_STATUSES),
+  createdAt: isoTime,
+});
+export type Shop = z.output<typeof shop>;
+
+export const shopInput = z.object({
+  name: line(80),
+  type: z.enum(SHOP_TYPES),
+  address: line(200),
+  phone: line(30),
+  lat: latitudeInJapan.optional(),
+  lng: longitudeInJapan.optional(),
+});
+
+export const shopEndpoints = {
+  'POST /shops': {
+    summary: 'Register a shop, owned by the caller',
+    body: shopInput,
+    response: shop,
+    status: 201,
+  },
+  'GET /shops/:id': { summary: 'A shop', response: shop },
+} as const satisfies EndpointTable;
+
+export const shopErrors = {} as const satisfies ErrorTable;
