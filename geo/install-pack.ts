@@ -1,0 +1,46 @@
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { MAP_FONT, TILE_ARCHIVES } from '@food-rescue/core/rules/geo-pack';
+import { readCredits } from './credits';
+import { writePlaceIndex } from './index-places';
+import { readArchive, readGlyphs } from './map-files';
+import { reading } from './pack-error';
+import { readPlaces } from './read-places';
+
+export interface Destinations {
+  /** The place index, and the map as the web app fetches it. */
+  serverDir: string;
+  /** The map as the phone app bundles it. */
+  phoneDir: string;
+}
+
+function write(file: string, data: string | Buffer): void {
+  mkdirSync(dirname(file), { recursive: true });
+  writeFileSync(file, data);
+}
+
+/** Checks a whole pack, and only then replaces what was built before. */
+export async function installPack(
+  packDir: string,
+  { serverDir, phoneDir }: Destinations,
+  publisher = 'Food Rescue',
+): Promise<void> {
+  const bothGet = new Map<string, string | Buffer>();
+  for (const name of TILE_ARCHIVES)
+    bothGet.set(`${name}.pmtiles`, await readArchive(packDir, name));
+  const glyphs = await readGlyphs(packDir);
+  const credits = await reading(join(packDir, 'licenses'), () => readCredits(packDir, publisher));
+  bothGet.set('credits.json', JSON.stringify(credits));
+  const places = await readPlaces(packDir);
+
+  for (const folder of [serverDir, phoneDir]) rmSync(folder, { recursive: true, force: true });
+  writePlaceIndex(places, join(serverDir, 'places'));
+  for (const [name, data] of bothGet) {
+    write(join(serverDir, 'map', name), data);
+    write(join(phoneDir, name), data);
+  }
+  for (const [name, data] of glyphs) write(join(serverDir, 'map', 'glyphs', MAP_FONT, name), data);
+  // App assets have no folders to put in a URL template. Joined protocol buffers are one valid
+  // message, and MapLibre Native keeps only the range it asked for, so one file serves them all.
+  write(join(phoneDir, 'glyphs.pbf'), Buffer.concat([...glyphs.values()]));
+}
