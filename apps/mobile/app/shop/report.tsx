@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import Screen from '@/components/shared/Screen';
+
+export default function ShopReportScreen(): ReactElement {
+  return <Screen title="ShopReport">{null}</Screen>;
+}

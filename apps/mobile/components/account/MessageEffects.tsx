@@ -1,0 +1,3 @@
+export default function MessageEffects(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function CounterEffects(): null {
+  return null;
+}

@@ -1,0 +1,8 @@
+interface Props {
+  shopId: string;
+  shopName: string;
+}
+
+export default function FavouriteToggle(_props: Props): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function ImpactPanel(): null {
+  return null;
+}

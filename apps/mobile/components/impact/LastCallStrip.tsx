@@ -1,0 +1,3 @@
+export default function LastCallStrip(): null {
+  return null;
+}

@@ -1,0 +1,9 @@
+import type { Reservation } from '@food-rescue/core/contract/reservations';
+
+interface Props {
+  reservation: Reservation;
+}
+
+export default function RescueSavings(_props: Props): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function NearbyMap(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function BadgeFilter(): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+interface Props {
+  onPicked: () => void;
+}
+
+export default function AreaPicker(_props: Props): null {
+  return null;
+}

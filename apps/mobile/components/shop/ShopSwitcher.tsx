@@ -1,0 +1,3 @@
+export default function ShopSwitcher(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function NextPickup(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function TicketEffects(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+import './theme/global.css';
+import './lib/i18n/setup';
+import { registerRootComponent } from 'expo';
+import Root from './app/root';
+
+registerRootComponent(Root);

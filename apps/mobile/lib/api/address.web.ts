@@ -1,0 +1,3 @@
+export function apiAddress(path = ''): string {
+  return window.location.origin + path;
+}

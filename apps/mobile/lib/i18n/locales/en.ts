@@ -1,0 +1,11 @@
+import account from './en/account.json';
+import common from './en/common.json';
+import geo from './en/geo.json';
+import handover from './en/handover.json';
+import impact from './en/impact.json';
+import money from './en/money.json';
+import rescuing from './en/rescuing.json';
+import reviews from './en/reviews.json';
+import shops from './en/shops.json';
+
+export default { common, rescuing, geo, handover, reviews, impact, shops, account, money };

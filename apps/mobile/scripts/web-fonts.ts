@@ -1,0 +1,86 @@
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialIcons.json';
+import { createHash } from 'node:crypto';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import subsetFont from 'subset-font';
+import { faces } from '../theme/tokens';
+import { APP_DIR } from './expo';
+import { filesUnder } from './files';
+
+const ICON_FONT =
+  '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialIcons.ttf';
+
+function read(specifier: string): Buffer {
+  return readFileSync(require.resolve(specifier));
+}
+
+/** Writes a file whose name follows its content, and gives its address. */
+function publish(outDir: string, name: string, content: Buffer | string): string {
+  const hash = createHash('md5').update(content).digest('hex');
+  const file = name.replace('.', `-${hash}.`);
+  mkdirSync(path.join(outDir, 'assets/fonts'), { recursive: true });
+  writeFileSync(path.join(outDir, 'assets/fonts', file), content);
+  return `/assets/fonts/${file}`;
+}
+
+function fontFace(family: string, weight: string, url: string, extra: string): string {
+  return `@font-face{font-family:"${family}";font-weight:${weight};src:url(${url});${extra}}`;
+}
+
+/** Like Tailwind with classes: any quoted word in the source that names an icon is kept. */
+async function iconRules(outDir: string): Promise<string[]> {
+  const source = filesUnder(APP_DIR)
+    .filter((file) => /\.tsx?$/.test(file))
+    .map((file) => readFileSync(file, 'utf8'));
+  const words = new Set(source.join().match(/(?<=['"])[a-z0-9-]+(?=['"])/g));
+  const used = Object.entries(glyphs).filter(([name]) => words.has(name));
+  const font = await subsetFont(
+    read(ICON_FONT),
+    String.fromCodePoint(...used.map(([, code]) => code)),
+    { targetFormat: 'woff2', noLayoutClosure: true },
+  );
+  return [
+    fontFace('Icons', '400', publish(outDir, 'icons.woff2', font), 'font-display:block'),
+    ...used.map(([name, code]) => `[data-icon=${name}]:before{content:"\\${code.toString(16)}"}`),
+  ];
+}
+
+function latinRules(outDir: string): string[] {
+  const cuts = [
+    [faces.heading, 'epilogue', 700],
+    [faces.heading, 'epilogue', 800],
+    [faces.text, 'be-vietnam-pro', 400],
+    [faces.text, 'be-vietnam-pro', 600],
+  ] as const;
+  return cuts.map(([family, slug, weight]) => {
+    const font = read(`@fontsource/${slug}/files/${slug}-latin-${weight}-normal.woff2`);
+    const url = publish(outDir, `${slug}-${weight}.woff2`, font);
+    return fontFace(family, String(weight), url, 'font-display:swap');
+  });
+}
+
+function japaneseRules(outDir: string): string[] {
+  const ranges: Record<string, string> = JSON.parse(
+    read('@fontsource/noto-sans-jp/unicode.json').toString(),
+  );
+  const slices = Object.entries(ranges).filter(([name]) => name.startsWith('['));
+  return [400, 700].flatMap((weight) =>
+    slices.map(([name, range]) => {
+      const slice = `noto-sans-jp-${name.slice(1, -1)}-${weight}`;
+      const font = read(`@fontsource/noto-sans-jp/files/${slice}-normal.woff2`);
+      const url = publish(outDir, `${slice}.woff2`, font);
+      return fontFace(
+        faces.japanese,
+        String(weight),
+        url,
+        `font-display:swap;unicode-range:${range}`,
+      );
+    }),
+  );
+}
+
+/** Writes the web app's fonts and gives the tags that load them. */
+export async function writeWebFonts(outDir: string): Promise<string> {
+  const rules = [...(await iconRules(outDir)), ...latinRules(outDir), ...japaneseRules(outDir)];
+  return `<link rel="stylesheet" href="${publish(outDir, 'fonts.css', rules.join('\n'))}">`;
+}
