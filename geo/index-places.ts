@@ -8,7 +8,12 @@ import {
   type PlaceRow,
   type Town,
 } from '../apps/api/src/modules/places/index-format';
-import { addressKey, nameKey, romajiKey } from '../apps/api/src/modules/places/spelling';
+import {
+  addressKey,
+  nameKey,
+  readingKey,
+  romajiKey,
+} from '../apps/api/src/modules/places/spelling';
 import { centreOf, groupBy } from './points';
 import type { PackPlaces, TownRow } from './read-places';
 import type { Row } from './tables';
@@ -25,11 +30,12 @@ function passengers(station: Row<'stations'>): number {
   return Number(station.passengers_per_day) || 100 * station.lines.split('|').length ** 3;
 }
 
-/** The log of the daily passengers in a prefecture or municipality, by its name or code. */
-function busyness(stations: Row<'stations'>[]): (area: string) => number {
-  const totals = new Map<string, number>();
+/** The log of the daily passengers in a prefecture, a whole city (by name) or a city code. */
+function busyness({ stations, municipalities }: PackPlaces): (area: string) => number {
+  const cityOf = new Map(municipalities.map((row) => [row.city_code, row.prefecture + row.city]));
+  const totals = new Map<string | undefined, number>();
   for (const station of stations) {
-    for (const area of [station.prefecture, station.city_code]) {
+    for (const area of [station.prefecture, station.city_code, cityOf.get(station.city_code)]) {
       totals.set(area, (totals.get(area) ?? 0) + passengers(station));
     }
   }
@@ -44,7 +50,7 @@ function toTown(key: string, rows: [TownRow, ...TownRow[]]): Town {
   return {
     key,
     name: rows[0].base_name,
-    romajiKey: romajiKey(rows[0].base_romaji),
+    romajiKey: romajiKey(rows[0].base_romaji) || readingKey(rows[0].base_kana),
     ...centreOf(rows),
     parts: rows
       .map(({ chome, name, lat, lng, blocks }) => ({ chome: +chome, name, lat, lng, blocks }))
@@ -75,9 +81,10 @@ class IndexDraft {
   }
 }
 
-function draftIndex({ prefectures, municipalities, stations, towns }: PackPlaces): IndexDraft {
+function draftIndex(pack: PackPlaces): IndexDraft {
+  const { prefectures, municipalities, stations, towns } = pack;
   const draft = new IndexDraft();
-  const busy = busyness(stations);
+  const busy = busyness(pack);
   const townsByCity = groupBy(towns, (town) => town.city_code);
   const prefectureRomaji = new Map(prefectures.map(({ name, romaji }) => [name, romaji]));
 
@@ -104,8 +111,9 @@ function draftIndex({ prefectures, municipalities, stations, towns }: PackPlaces
       built.map(({ town }) => town),
     );
 
-    // Areas rank below the stations that share their names: people mean the station.
-    const prominence = 1.5 + busy(code) / 4 + busy(prefecture) / 100;
+    // A hundredth of its passengers: 渋谷 means the station, but 福岡 the city and not a halt in Toyama.
+    const prominence =
+      Math.max(1.5, busy(ward ? code : prefecture + city) - 2) + busy(prefecture) / 100;
     const names = ward
       ? [ward, row.ward_kana, row.ward_romaji]
       : [city, row.city_kana, row.city_romaji];
@@ -125,14 +133,15 @@ function draftIndex({ prefectures, municipalities, stations, towns }: PackPlaces
         town.lng,
         busy(code) / 4 + size,
       ];
-      draft.addPlace(place, first.base_kana);
+      draft.addPlace(place, first.base_kana, town.romajiKey);
     }
   }
 
   for (const station of stations) {
     const { name, kana, romaji, prefecture, lat, lng } = station;
     const at = draft.areaAt.get(station.city_code || prefecture) ?? 0;
-    const prominence = Math.log10(passengers(station)) + busy(prefecture) / 100;
+    const prominence =
+      Math.log10(passengers(station)) + busy(prefecture) / 100 - name.length / 1000;
     // 押上〈スカイツリー前〉 answers to either part.
     const parts = [name, romaji].flatMap((each) => each.split(/[〈〉（）()<>]/));
     draft.addPlace(['station', name, romaji, at, lat, lng, prominence], kana, ...parts);

@@ -40,7 +40,9 @@ export async function readPlaces(packDir: string): Promise<PackPlaces> {
   });
   await readTable(packDir, 'towns', (row) => {
     mustKnow(municipalities, row.city_code, 'city_code');
-    addOnce(towns, `${row.city_code} ${row.town_id}`, Object.assign(row, { blocks: [] }));
+    // 南郷通七丁目北 has no chōme number and 六丁目 no base name: each is a town by itself.
+    const alone = row.chome && row.base_name ? {} : { base_name: row.name, chome: '' };
+    addOnce(towns, `${row.city_code} ${row.town_id}`, Object.assign(row, alone, { blocks: [] }));
   });
   await readTable(packDir, 'blocks', ({ city_code, town_id, block, lat, lng }) => {
     const town = mustKnow(towns, `${city_code} ${town_id}`, 'town');

@@ -47,7 +47,7 @@ const TABLES = {
       city_code: REQUIRED,
       town_id: REQUIRED,
       name: REQUIRED,
-      base_name: REQUIRED,
+      base_name: OPTIONAL,
       chome: COUNT,
       base_kana: OPTIONAL,
       base_romaji: OPTIONAL,

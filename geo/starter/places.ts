@@ -1,7 +1,8 @@
 import { metresBetween, type Point } from '@food-rescue/core/rules/distance';
-import { romajiKey } from '../../apps/api/src/modules/places/spelling';
+import { nameKey } from '../../apps/api/src/modules/places/spelling';
 import { centreOf, groupBy } from '../points';
 import type { Row } from '../tables';
+import { romaniser } from './romaji';
 import { intact, readOsmAreas, type Railway, type Stop } from './sources';
 
 type Municipality = Omit<Row<'municipalities'>, 'county' | 'city_kana' | 'ward_kana'>;
@@ -12,31 +13,10 @@ export interface StarterPlaces {
   stations: Omit<Row<'stations'>, 'kana' | 'passengers_per_day'>[];
 }
 
-const HEPBURN = /^(?:(?:[kstpc]?(?:[kgsztdnhbpmrfjwy]|[kgnhbpmr]y|sh|ch|ts))?[aiueo]|[nm])+$/;
-// English words that happen to be spelt like romaji.
-const ENGLISH =
-  /\b(?:the|before|image|are|one|made|maid|mine|rise|house|hope|pine|gate|sea|side)\b/i;
-
 function nearest<Place extends Point>(places: Place[], to: Point): Place {
   return places.reduce((best, place) =>
     metresBetween(place, to) < metresBetween(best, to) ? place : best,
   );
-}
-
-/**
- * The package's English is machine-translated (桜上水 is "Cherry blossom water"). The romanised
- * address beside it is sound, so a namesake there comes first. Failing that, the translation is
- * kept only for an interchange or a Tokyo station, and only if it reads as romaji.
- */
-function romanise(stops: [Stop, ...Stop[]], isWellKnown: boolean): string {
-  const { ja, en } = stops[0].name;
-  const address = stops.flatMap(({ location }) => [location.sublocality1, location.locality1]);
-  const namesake = address.find((part) => part.ja?.replace(/[市区]$/, '') === ja);
-  const fromAddress = intact(namesake?.en).replace(/-(?:shi|ku)$/, '');
-  const readsAsRomaji = HEPBURN.test(en.toLowerCase().replace(/[\s<>-]/g, '')) && !ENGLISH.test(en);
-  if (/^[A-ZŌŪ]/.test(fromAddress))
-    return romajiKey(fromAddress) === romajiKey(en) ? en : fromAddress;
-  return isWellKnown && readsAsRomaji ? en : '';
 }
 
 function osmMunicipalities(): Omit<Municipality, 'city_code'>[] {
@@ -91,7 +71,8 @@ export function starterPlaces(railways: Railway[]): StarterPlaces {
   );
   const municipalities = [...cities.values()];
 
-  const sameStation = groupBy(stops, ({ gid, name }) => `${gid} ${name.ja.replace('ヶ', 'ケ')}`);
+  const romanise = romaniser(stops);
+  const sameStation = groupBy(stops, ({ gid, name }) => `${gid} ${nameKey(name.ja)}`);
   const stations = [...sameStation.values()].map((group) => {
     const point = centreOf(group.map(({ location }) => location));
     const city = group
@@ -106,7 +87,7 @@ export function starterPlaces(railways: Railway[]): StarterPlaces {
     const lines = group[0].lines.map(({ name }) => name.ja);
     return {
       name: group[0].name.ja,
-      romaji: romanise(group, lines.length > 1 || prefecture === '東京都'),
+      romaji: romanise(group),
       prefecture,
       city_code: city?.city_code ?? '',
       lines: lines.join('|'),

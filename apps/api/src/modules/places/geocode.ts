@@ -2,7 +2,7 @@ import type { LocatedAddress } from '@food-rescue/core/contract/places';
 import type { Gazetteer, KeyedArea } from './gazetteer';
 import { areaName } from './index-format';
 import { inJapaneseOrder } from './romaji-address';
-import { addressKey, isRomaji } from './spelling';
+import { addressKey, isRomaji, nameKey } from './spelling';
 import { locateInTown, matchTown } from './towns';
 
 export type Geocoded = LocatedAddress | 'address_not_found' | 'address_ambiguous';
@@ -13,7 +13,7 @@ interface AreaReading {
   rest: string;
   /** Characters accounted for, less a little where part of the area's name was left out. */
   strength: number;
-  /** The text does not name this area, so it counts only if the town is in it. */
+  /** The text may not mean this area, so it counts only if the town is in it. */
   needsTown?: boolean;
 }
 
@@ -24,6 +24,7 @@ interface Candidate extends LocatedAddress {
 const PREAMBLE = /^\s*(?:(?:住所|所在地)\s*:?|日本国?[\s,、]+|japan[\s,]+)?\s*/i;
 const POSTAL_CODE = /(?:〒|^)\s*\d{3}\s*[\p{Pd}−ー]?\s*\d{4}(?!\d)/u;
 const OMISSION = 0.25;
+const WRONG_CHOME = 0.1;
 const LONGEST_TOWN_NAME = 12;
 const MOST_NAMESAKES = 40;
 
@@ -56,7 +57,9 @@ function readArea(area: KeyedArea, text: string): AreaReading[] {
     const afterWard = afterAll(afterCity, ward);
     if (afterWard !== afterCity) return [reading(afterWard, hasCity ? 0 : 1)];
     if (!hasCity) return [];
-    if (!ward) return [reading(afterCity, 0)];
+    // 栄町41-7 starts at a town called 栄町, and not at the municipality of that name.
+    const mayBeTown = named === text && /^\d/.test(afterCity);
+    if (!ward) return [{ ...reading(afterCity, 0), needsTown: mayBeTown }];
     // The ward is left out, or is newer than the pack.
     const rest = afterCity.replace(/^\D{1,4}区/, '');
     return [{ ...reading(afterCity, 1), rest, needsTown: true }];
@@ -69,14 +72,16 @@ function readWithoutCity(gazetteer: Gazetteer, text: string): AreaReading[] {
   const rest = text.slice(prefecture?.keys.prefecture.length);
   for (let length = Math.min(rest.length, LONGEST_TOWN_NAME); length > 1; length -= 1) {
     if (/^[^\d -]/.test(rest.slice(length))) continue;
-    const towns = gazetteer
-      .named(rest.slice(0, length), Infinity)
-      .filter(({ kind }) => kind === 'town')
-      .filter(({ area }) => !prefecture || area.prefecture === prefecture.prefecture);
-    // 本町 alone is in hundreds of cities: two of them are enough to show that.
-    const areas = towns.slice(0, towns.length > MOST_NAMESAKES ? 2 : undefined);
-    const tail = towns.length > MOST_NAMESAKES ? rest.slice(0, length) : rest;
-    if (areas.length) return areas.map(({ area }) => ({ area, rest: tail, strength: 0 }));
+    const areas = gazetteer
+      .named(nameKey(rest.slice(0, length)), Infinity)
+      .flatMap(({ kind, area }) => (kind === 'town' ? [area] : []))
+      .filter((area) => !prefecture || area.prefecture === prefecture.prefecture);
+    // 本町 is in hundreds of cities. Two of them, without the numbers, show that it is ambiguous.
+    const isCommon = areas.length > MOST_NAMESAKES;
+    const tail = isCommon ? rest.slice(0, length) : rest;
+    const tried = isCommon ? areas.slice(0, 2) : areas;
+    if (tried.length)
+      return tried.map((area) => ({ area, rest: tail, strength: 0, needsTown: true }));
   }
   return [];
 }
@@ -85,8 +90,8 @@ function locate(gazetteer: Gazetteer, reading: AreaReading): Candidate[] {
   const { area, rest, strength, needsTown } = reading;
   const town = matchTown(gazetteer.townsOf(area), rest);
   if (town) {
-    const { numbersFound, ...found } = locateInTown(area, town);
-    return [{ ...found, strength: strength + town.strength + numbersFound / 10 }];
+    const { lacksChome, ...found } = locateInTown(area, town);
+    return [{ ...found, strength: strength + town.strength - (lacksChome ? WRONG_CHOME : 0) }];
   }
   if (needsTown) return [];
   return [{ lat: area.lat, lng: area.lng, precision: 'city', matched: areaName(area), strength }];
@@ -95,12 +100,15 @@ function locate(gazetteer: Gazetteer, reading: AreaReading): Candidate[] {
 export function geocode(gazetteer: Gazetteer, address: string): Geocoded {
   const bare = address.normalize('NFKC').replace(PREAMBLE, '').replace(POSTAL_CODE, '');
   const text = addressKey(isRomaji(bare) ? inJapaneseOrder(gazetteer, bare) : bare);
-  const withCity = gazetteer.areas.flatMap((area) => (area.city ? readArea(area, text) : []));
-  const readings = withCity.length ? withCity : readWithoutCity(gazetteer, text);
+  const ranked = (readings: AreaReading[]): Candidate[] =>
+    readings
+      .flatMap((reading) => locate(gazetteer, reading))
+      .sort((one, other) => other.strength - one.strength);
+  const withCity = ranked(
+    gazetteer.areas.flatMap((area) => (area.city ? readArea(area, text) : [])),
+  );
 
-  const [best, ...others] = readings
-    .flatMap((reading) => locate(gazetteer, reading))
-    .sort((one, other) => other.strength - one.strength);
+  const [best, ...others] = withCity.length ? withCity : ranked(readWithoutCity(gazetteer, text));
   if (!best) return 'address_not_found';
   const { strength, ...found } = best;
   const tied = others.some(

@@ -38,6 +38,13 @@ function readNumeral(kanji: string): number {
   return total + digits;
 }
 
+function writeNumeral(digits: string): string {
+  if (digits.length > 2) return digits;
+  const [tens, ones] = [Math.floor(Number(digits) / 10), Number(digits) % 10];
+  const tensPart = `${tens > 1 ? KANJI_DIGITS.charAt(tens) : ''}${tens ? '十' : ''}`;
+  return tensPart + (ones || !tens ? KANJI_DIGITS.charAt(ones) : '');
+}
+
 /** One spelling of an address or a part of one. Spaces survive only after a number. */
 export function addressKey(text: string): string {
   return text
@@ -55,7 +62,7 @@ export function addressKey(text: string): string {
       return `${before}${readNumeral(kanji)}${after}`;
     })
     .replace(/(?<=\d) *[-ーの~〜.・/]+ *(?=\d)/g, '-')
-    .replace(/(?<!\d) +| +(?=[丁番号条])/g, '')
+    .replace(/(?<!\d)[ -]+| +(?=[丁番号条])/g, '')
     .replace(/大?字/g, '')
     .replace(/([南北]\d+)(?=[東西]\d)/, '$1条')
     .replace(JOINING_KANA, '')
@@ -87,7 +94,11 @@ export function isRomaji(text: string): boolean {
 
 /** One spelling of a place's name, in whichever script it is written. */
 export function nameKey(text: string): string {
-  return isRomaji(text) ? romajiKey(text) : addressKey(text).replace(/[^\p{L}\d]/gu, '');
+  if (isRomaji(text)) return romajiKey(text);
+  // Numbers go back to kanji, so that 三 is the start of both 三条 and 三鷹.
+  return addressKey(text)
+    .replace(/\d+/g, writeNumeral)
+    .replace(/[^\p{L}\d]/gu, '');
 }
 
 /** The romaji key of text that is all kana, else an empty string. */

@@ -12,6 +12,7 @@ const STATION_ASKED_FOR = 10;
 
 const STATION_WORD = /\s*(?:駅|[\s-](?:station|sta\.?|stn\.?|eki))$/i;
 const OPERATOR = /^(?:jr|東京メトロ|メトロ|都営|地下鉄)\s*/i;
+const PREFECTURE = /^(?:東京都|北海道|京都府|大阪府|.{2,3}県)/;
 const UNFINISHED_JOIN = /(?<=\p{sc=Han})[がけゖのつっ]$/u;
 
 interface Scored {
@@ -59,7 +60,10 @@ function liesIn({ area }: IndexedPlace, word: string): boolean {
 
 /** "府中 広島" or "Fuchu, Tokyo": one word is the name and the others say where. */
 function byNameAndRegion(gazetteer: Gazetteer, text: string): Scored[] {
-  const words = text.split(/[\s,、()]+/).filter(Boolean);
+  const words = text
+    .replace(PREFECTURE, '$& ')
+    .split(/[\s,、()]+/)
+    .filter(Boolean);
   if (words.length < 2 || words.length > 3) return [];
   return words.flatMap((name, nameAt) =>
     byName(gazetteer, name, MOST_TO_NARROW).filter(({ place }) =>

@@ -69,8 +69,8 @@ function locateBlock(area: Area, part: TownPart, text: string): LocatedAddress {
 }
 
 export interface TownLocation extends LocatedAddress {
-  /** How many of the numbers (chōme, block) the town really has. */
-  numbersFound: number;
+  /** The address names a chōme that this town does not have. */
+  lacksChome: boolean;
 }
 
 export function locateInTown(area: Area, { town, rest }: TownMatch): TownLocation {
@@ -81,15 +81,12 @@ export function locateInTown(area: Area, { town, rest }: TownMatch): TownLocatio
   const chome = isLotNumber
     ? undefined
     : town.parts.find((part) => part.chome > 0 && part.chome === Number(first));
+  if (chome)
+    return { ...locateBlock(area, chome, numbers.slice(written.length)), lacksChome: false };
 
-  if (chome) {
-    const found = locateBlock(area, chome, numbers.slice(written.length));
-    return { ...found, numbersFound: found.precision === 'block' ? 2 : 1 };
-  }
-  if (whole && !counter?.startsWith('丁')) {
-    const found = locateBlock(area, whole, numbers);
-    return { ...found, numbersFound: found.precision === 'block' ? 1 : 0 };
-  }
+  const lacksChome = /^\d+(?:丁|-\d+-\d)/.test(numbers);
+  if (whole && !counter?.startsWith('丁'))
+    return { ...locateBlock(area, whole, numbers), lacksChome };
   const matched = areaName(area) + town.name;
-  return { lat: town.lat, lng: town.lng, precision: 'town', matched, numbersFound: 0 };
+  return { lat: town.lat, lng: town.lng, precision: 'town', matched, lacksChome };
 }
