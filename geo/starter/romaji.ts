@@ -24,7 +24,7 @@ const AFFIXES = {
 const PLACE_SUFFIX = /[- ]?(?:shi|ku|gun|chō|machi)$/;
 const HEPBURN = /^(?:[kstpc]?(?:[kgsztdnhbpmrfjwy]|[kgnhbpmr]y|sh|ch|ts)?[aiueo]|[nm])+$/;
 // The translator knows the big interchanges by heart.
-const FAMOUS_FROM_LINES = 4;
+const FAMOUS_FROM_LINES = 3;
 
 /** A place's name and romaji, with and without 市, 区, 郡 or 町. */
 function spellings({ ja, en }: Bilingual): [name: string, romaji: string][] {
