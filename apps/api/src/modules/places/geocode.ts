@@ -23,6 +23,7 @@ interface Candidate extends LocatedAddress {
 
 const PREAMBLE = /^\s*(?:(?:住所|所在地)\s*:?|日本国?[\s,、]+|japan[\s,]+)?\s*/i;
 const POSTAL_CODE = /(?:〒|^)\s*\d{3}\s*[\p{Pd}−ー]?\s*\d{4}(?!\d)/u;
+const UNKNOWN_COUNTY = /^[^都道府県市区]{1,4}郡/;
 const OMISSION = 0.25;
 const WRONG_CHOME = 0.1;
 const LONGEST_TOWN_NAME = 12;
@@ -40,6 +41,7 @@ function afterAll(text: string, prefix: string): string {
 
 function readArea(area: KeyedArea, text: string): AreaReading[] {
   const { prefecture, county, city, ward } = area.keys;
+  if (!city || !(text.includes(city) || (ward && text.includes(ward)))) return [];
   const starts = new Set([
     afterAll(text, prefecture),
     after(text, prefecture.slice(0, -1)) ?? text,
@@ -51,7 +53,9 @@ function readArea(area: KeyedArea, text: string): AreaReading[] {
   });
 
   return [...starts].flatMap((start) => {
-    const named = afterAll(start, county);
+    // The starter pack knows no counties.
+    const named =
+      county || !/[町村]$/.test(city) ? afterAll(start, county) : start.replace(UNKNOWN_COUNTY, '');
     const afterCity = afterAll(named, city);
     const hasCity = afterCity !== named;
     const afterWard = afterAll(afterCity, ward);
@@ -88,7 +92,7 @@ function readWithoutCity(gazetteer: Gazetteer, text: string): AreaReading[] {
 
 function locate(gazetteer: Gazetteer, reading: AreaReading): Candidate[] {
   const { area, rest, strength, needsTown } = reading;
-  const town = matchTown(gazetteer.townsOf(area), rest);
+  const town = matchTown(area, gazetteer.townsOf(area), rest);
   if (town) {
     const { lacksChome, ...found } = locateInTown(area, town);
     return [{ ...found, strength: strength + town.strength - (lacksChome ? WRONG_CHOME : 0) }];
@@ -104,9 +108,7 @@ export function geocode(gazetteer: Gazetteer, address: string): Geocoded {
     readings
       .flatMap((reading) => locate(gazetteer, reading))
       .sort((one, other) => other.strength - one.strength);
-  const withCity = ranked(
-    gazetteer.areas.flatMap((area) => (area.city ? readArea(area, text) : [])),
-  );
+  const withCity = ranked(gazetteer.areas.flatMap((area) => readArea(area, text)));
 
   const [best, ...others] = withCity.length ? withCity : ranked(readWithoutCity(gazetteer, text));
   if (!best) return 'address_not_found';

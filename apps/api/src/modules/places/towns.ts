@@ -41,17 +41,19 @@ function townWrittenLoosely(towns: Town[], text: string): TownMatch | undefined 
   return { town, rest: text.slice(written.length), strength };
 }
 
-export function matchTown(towns: Town[], text: string): TownMatch | undefined {
-  const afterDirections = text.replace(STREET_DIRECTIONS, '');
-  const matches = [
-    afterDirections === text ? undefined : townAtStart(towns, afterDirections),
-    townAtStart(towns, text),
-    townWrittenLoosely(towns, text),
-  ];
-  // After directions, a name at the very start is the street's and not the town's.
-  if (matches[0]) return matches[0];
-  const found = matches.filter((match) => match !== undefined);
-  return found.toSorted((one, other) => other.strength - one.strength)[0];
+function townAmongDirections(towns: Town[], text: string): TownMatch | undefined {
+  const first = townAtStart(towns, text);
+  // 河原町 in 河原町通 is the street, and may be far from the town of that name.
+  const isStreet = first?.rest.startsWith('通');
+  return townAtStart(towns, text.replace(STREET_DIRECTIONS, '')) ?? (isStreet ? undefined : first);
+}
+
+export function matchTown(area: Area, towns: Town[], text: string): TownMatch | undefined {
+  if (area.city === '京都市' && STREET_DIRECTIONS.test(text))
+    return townAmongDirections(towns, text);
+  return [townAtStart(towns, text), townWrittenLoosely(towns, text)]
+    .filter((match) => match !== undefined)
+    .sort((one, other) => other.strength - one.strength)[0];
 }
 
 function locateBlock(area: Area, part: TownPart, text: string): LocatedAddress {
