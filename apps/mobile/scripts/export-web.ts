@@ -1,8 +1,10 @@
 import { createHash } from 'node:crypto';
 import { cpSync, existsSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { APP_DIR, ROOT_DIR, runExpo } from './expo';
 import { filesUnder } from './files';
+import { writeServiceWorker } from './service-worker';
 import { writeWebFonts } from './web-fonts';
 
 const OUT_DIR = path.join(ROOT_DIR, 'dist/web');
@@ -43,13 +45,18 @@ async function exportWeb(): Promise<void> {
   console.log('Building the web app. The first build takes a minute or two.');
   runExpo('export', '--platform', 'web', '--output-dir', STAGE_DIR);
 
-  console.log('Adding fonts.');
+  console.log('Adding fonts and the offline copy.');
   for (const file of VENDOR_FILES) {
     cpSync(require.resolve(file), path.join(STAGE_DIR, 'vendor', path.basename(file)));
   }
   const page = path.join(STAGE_DIR, 'index.html');
   const fontTags = await writeWebFonts(STAGE_DIR);
   writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${fontTags}</head>`));
+
+  await writeServiceWorker(STAGE_DIR);
+  for (const file of filesUnder(STAGE_DIR).filter((name) => /\.(m?js|css|wasm)$/.test(name))) {
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
+  }
 
   rmSync(OUT_DIR, { recursive: true, force: true });
   renameSync(STAGE_DIR, OUT_DIR);

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-const NOT_SOURCE = /^(\..*|node_modules|ios|android|testing|.*\.test\.tsx?|.*\.tsbuildinfo)$/;
+const NOT_SOURCE = /^(\..*|node_modules|ios|android|testing|geo|.*\.test\.tsx?|.*\.tsbuildinfo)$/;
 
 /** Every file under a folder, without tests, installed packages and native projects. */
 export function filesUnder(folder: string): string[] {

@@ -68,7 +68,7 @@ function japaneseRules(outDir: string): string[] {
     slices.map(([name, range]) => {
       const slice = `noto-sans-jp-${name.slice(1, -1)}-${weight}`;
       const font = read(`@fontsource/noto-sans-jp/files/${slice}-normal.woff2`);
-      const url = publish(outDir, `${slice}.woff2`, font);
+      const url = publish(outDir, `rare-${slice}.woff2`, font);
       return fontFace(
         faces.japanese,
         String(weight),

@@ -38,3 +38,11 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void kept.delete(key),
   };
 });
+jest.mock('@maplibre/maplibre-react-native', () => ({
+  Map: 'Map',
+  Camera: 'Camera',
+  GeoJSONSource: 'GeoJSONSource',
+  Layer: 'Layer',
+  Images: 'Images',
+}));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

@@ -1,6 +1,30 @@
-import type { ReactElement } from 'react';
+import { Suspense, lazy, useState, type ReactElement } from 'react';
+import FilterBar from '@/components/browse/FilterBar';
+import HomeHeader from '@/components/browse/HomeHeader';
+import LocationWelcome from '@/components/browse/LocationWelcome';
+import type { HomeView } from '@/components/browse/MapSwitch';
+import NearbyList from '@/components/browse/NearbyList';
+import { useFreshPosition } from '@/components/browse/use-fresh-position';
+import Loading from '@/components/shared/Loading';
 import Screen from '@/components/shared/Screen';
+import { useOrigin } from '@/stores/filters';
+
+// The list is drawn without waiting for the animation library or the map.
+const MapSwitch = lazy(() => import('@/components/browse/MapSwitch'));
+const NearbyMap = lazy(() => import('@/components/map/NearbyMap'));
 
 export default function HomeScreen(): ReactElement {
-  return <Screen title="Home">{null}</Screen>;
+  const [view, setView] = useState<HomeView>('list');
+  const origin = useOrigin();
+  useFreshPosition();
+  if (!origin) return <LocationWelcome />;
+  return (
+    <Screen scroll={false} header={<HomeHeader />}>
+      <FilterBar />
+      <Suspense fallback={<Loading />}>{view === 'list' ? <NearbyList /> : <NearbyMap />}</Suspense>
+      <Suspense>
+        <MapSwitch view={view} onChange={setView} />
+      </Suspense>
+    </Screen>
+  );
 }

@@ -2,7 +2,7 @@ import type { Area } from '../area';
 
 export type RescuingParams = {
   SignIn: undefined;
-  SignInLink: { token: string };
+  SignInLink: { token?: string } | undefined;
   LocationPrompt: undefined;
   Listing: { listingId: string };
   Payment: { reservationId: string };
