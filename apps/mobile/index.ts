@@ -1,4 +1,5 @@
 import './theme/global.css';
+import './lib/device/shared-code';
 import './lib/i18n/setup';
 import { registerRootComponent } from 'expo';
 import Root from './app/root';

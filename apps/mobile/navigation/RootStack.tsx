@@ -1,12 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, type ReactElement } from 'react';
-import { lazyScreens } from './lazy-screens';
+import type { ReactElement } from 'react';
+import { lazyScreen, lazyScreens } from './lazy-screens';
 import { screens, type RootParams } from './routes';
 import ScreenBoundary from './ScreenBoundary';
 import SessionGate from './SessionGate';
 
 const Stack = createNativeStackNavigator<RootParams>();
-const Tabs = lazy(() => import('./Tabs'));
+const Tabs = lazyScreen(() => import('./Tabs'));
 const SCREENS = lazyScreens(screens);
 
 /** Screens are rebuilt for each account, since a mounted query stays with the cache it started on. */

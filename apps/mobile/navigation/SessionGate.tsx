@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { lazy, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { lazyScreen } from './lazy-screens';
 
-const SignInScreen = lazy(() => import('@/app/auth/sign-in'));
+const SignInScreen = lazyScreen(() => import('@/app/auth/sign-in'));
 
 /**
  * Shows sign-in in place of a screen until there is a session, so a link is followed afterwards.

@@ -5,6 +5,7 @@ import { gzipSync } from 'node:zlib';
 import { APP_DIR, ROOT_DIR, runExpo } from './expo';
 import { filesUnder } from './files';
 import { writeServiceWorker } from './service-worker';
+import { splitSharedCode } from './split-shared-code';
 import { writeWebFonts } from './web-fonts';
 
 const OUT_DIR = path.join(ROOT_DIR, 'dist/web');
@@ -51,7 +52,8 @@ async function exportWeb(): Promise<void> {
   }
   const page = path.join(STAGE_DIR, 'index.html');
   const fontTags = await writeWebFonts(STAGE_DIR);
-  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${fontTags}</head>`));
+  const html = splitSharedCode(STAGE_DIR, readFileSync(page, 'utf8'));
+  writeFileSync(page, html.replace('</head>', `${fontTags}</head>`));
 
   await writeServiceWorker(STAGE_DIR);
   for (const file of filesUnder(STAGE_DIR).filter((name) => /\.(m?js|css|wasm)$/.test(name))) {

@@ -1,11 +1,10 @@
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialIcons.json';
-import { createHash } from 'node:crypto';
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
+import { readFileSync } from 'node:fs';
 import subsetFont from 'subset-font';
 import { faces } from '../theme/tokens';
 import { APP_DIR } from './expo';
 import { filesUnder } from './files';
+import { publish } from './publish';
 
 const ICON_FONT =
   '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialIcons.ttf';
@@ -14,13 +13,8 @@ function read(specifier: string): Buffer {
   return readFileSync(require.resolve(specifier));
 }
 
-/** Writes a file whose name follows its content, and gives its address. */
-function publish(outDir: string, name: string, content: Buffer | string): string {
-  const hash = createHash('md5').update(content).digest('hex');
-  const file = name.replace('.', `-${hash}.`);
-  mkdirSync(path.join(outDir, 'assets/fonts'), { recursive: true });
-  writeFileSync(path.join(outDir, 'assets/fonts', file), content);
-  return `/assets/fonts/${file}`;
+function publishFont(outDir: string, name: string, content: Buffer | string): string {
+  return publish(outDir, `assets/fonts/${name}`, content);
 }
 
 function fontFace(family: string, weight: string, url: string, extra: string): string {
@@ -40,7 +34,7 @@ async function iconRules(outDir: string): Promise<string[]> {
     { targetFormat: 'woff2', noLayoutClosure: true },
   );
   return [
-    fontFace('Icons', '400', publish(outDir, 'icons.woff2', font), 'font-display:block'),
+    fontFace('Icons', '400', publishFont(outDir, 'icons.woff2', font), 'font-display:block'),
     ...used.map(([name, code]) => `[data-icon=${name}]:before{content:"\\${code.toString(16)}"}`),
   ];
 }
@@ -54,7 +48,7 @@ function latinRules(outDir: string): string[] {
   ] as const;
   return cuts.map(([family, slug, weight]) => {
     const font = read(`@fontsource/${slug}/files/${slug}-latin-${weight}-normal.woff2`);
-    const url = publish(outDir, `${slug}-${weight}.woff2`, font);
+    const url = publishFont(outDir, `${slug}-${weight}.woff2`, font);
     return fontFace(family, String(weight), url, 'font-display:swap');
   });
 }
@@ -68,7 +62,7 @@ function japaneseRules(outDir: string): string[] {
     slices.map(([name, range]) => {
       const slice = `noto-sans-jp-${name.slice(1, -1)}-${weight}`;
       const font = read(`@fontsource/noto-sans-jp/files/${slice}-normal.woff2`);
-      const url = publish(outDir, `rare-${slice}.woff2`, font);
+      const url = publishFont(outDir, `rare-${slice}.woff2`, font);
       return fontFace(
         faces.japanese,
         String(weight),
@@ -82,5 +76,5 @@ function japaneseRules(outDir: string): string[] {
 /** Writes the web app's fonts and gives the tags that load them. */
 export async function writeWebFonts(outDir: string): Promise<string> {
   const rules = [...(await iconRules(outDir)), ...latinRules(outDir), ...japaneseRules(outDir)];
-  return `<link rel="stylesheet" href="${publish(outDir, 'fonts.css', rules.join('\n'))}">`;
+  return `<link rel="stylesheet" href="${publishFont(outDir, 'fonts.css', rules.join('\n'))}">`;
 }
