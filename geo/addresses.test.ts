@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { geocode } from '../apps/api/src/modules/places/geocode';
 import { buildGazetteer } from './testing/gazetteer';

@@ -92,11 +92,14 @@ test('phones get the same tiles as the web, and every glyph range in one file', 
 
 test('credits name the publisher, unless the pack brings its own', async () => {
   await install('Example KK');
-  const standard = JSON.parse(built('phone/credits.json').toString());
+  const standard = JSON.parse(built('phone/about.json').toString()).credits;
   expect(standard.sources.join()).toMatch(/OpenStreetMap.*OpenMapTiles.*国土交通省.*Example KK/);
   expect(standard.licences).toEqual([{ name: 'Example', text: 'Example terms' }]);
 
   writeFileSync(inPack('credits.txt'), 'One\nTwo\n');
   await install();
-  expect(JSON.parse(built('server/map/credits.json').toString()).sources).toEqual(['One', 'Two']);
+  expect(JSON.parse(built('server/map/about.json').toString()).credits.sources).toEqual([
+    'One',
+    'Two',
+  ]);
 });

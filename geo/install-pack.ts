@@ -1,9 +1,9 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { MAP_FONT, TILE_ARCHIVES } from '@food-rescue/core/rules/geo-pack';
+import { MAP_FONT, type AboutPack } from '@food-rescue/core/rules/geo-pack';
 import { readCredits } from './credits';
 import { writePlaceIndex } from './index-places';
-import { readArchive, readGlyphs } from './map-files';
+import { openArchive, readArchive, readGlyphs } from './map-files';
 import { reading } from './pack-error';
 import { readPlaces } from './read-places';
 
@@ -25,17 +25,23 @@ export async function installPack(
   { serverDir, phoneDir }: Destinations,
   publisher = 'Food Rescue',
 ): Promise<void> {
-  const bothGet = new Map<string, string | Buffer>();
-  for (const name of TILE_ARCHIVES)
-    bothGet.set(`${name}.pmtiles`, await readArchive(packDir, name));
+  const overview = await readArchive(packDir, 'overview');
+  const streets = await readArchive(packDir, 'streets');
   const glyphs = await readGlyphs(packDir);
-  const credits = await reading(join(packDir, 'licenses'), () => readCredits(packDir, publisher));
-  bothGet.set('credits.json', JSON.stringify(credits));
+  const about: AboutPack = {
+    hasStreets: (await openArchive(streets).getHeader()).numAddressedTiles > 1,
+    credits: await reading(join(packDir, 'licenses'), () => readCredits(packDir, publisher)),
+  };
+  const bothGet = {
+    'overview.pmtiles': overview,
+    'streets.pmtiles': streets,
+    'about.json': JSON.stringify(about),
+  };
   const places = await readPlaces(packDir);
 
   for (const folder of [serverDir, phoneDir]) rmSync(folder, { recursive: true, force: true });
   writePlaceIndex(places, join(serverDir, 'places'));
-  for (const [name, data] of bothGet) {
+  for (const [name, data] of Object.entries(bothGet)) {
     write(join(serverDir, 'map', name), data);
     write(join(phoneDir, name), data);
   }

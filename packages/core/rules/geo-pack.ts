@@ -11,3 +11,9 @@ export interface PackCredits {
   sources: string[];
   licences: { name: string; text: string }[];
 }
+
+/** The built `about.json`. */
+export interface AboutPack {
+  hasStreets: boolean;
+  credits: PackCredits;
+}

@@ -15,14 +15,12 @@ import { answerTap, MOVE_MS, type CanvasProps, type Framing } from '@/lib/map/ca
 import { NO_FEATURES } from '@/lib/map/features';
 import {
   CLUSTERING,
-  ORIGIN_LAYER,
   PRICE_PILL,
   SHOP_LAYERS,
   SURROUNDINGS_LAYERS,
   ZOOMS,
 } from '@/lib/map/overlays';
 
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- how Metro bundles assets
 const IMAGES = { [PRICE_PILL]: { source: require('../../assets/price-pill.png'), sdf: true } };
 
 export default function MapCanvas({
@@ -78,7 +76,7 @@ export default function MapCanvas({
       <Camera ref={camera} initialViewState={framing} minZoom={ZOOMS.least} maxZoom={ZOOMS.most} />
       <Images images={IMAGES} />
       <GeoJSONSource id="surroundings" data={surroundings}>
-        {[...SURROUNDINGS_LAYERS, ORIGIN_LAYER].map((layer) => (
+        {SURROUNDINGS_LAYERS.map((layer) => (
           <Layer key={layer.id} {...(layer as LayerProps)} />
         ))}
       </GeoJSONSource>

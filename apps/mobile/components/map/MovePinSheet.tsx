@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import Button from '@/components/shared/Button';
 import Sheet from '@/components/shared/Sheet';
 import Text from '@/components/shared/Text';
-import { toLngLat } from '@/lib/map/features';
-import { ZOOMS } from '@/lib/map/overlays';
 import CentrePin from './CentrePin';
 import MapFrame from './MapFrame';
+import { useSpotFraming } from './use-spot-framing';
 
 interface Props {
   start: Point;
@@ -18,7 +17,7 @@ interface Props {
 /** The map slides under a fixed pin, which a thumb then never hides. */
 export default function MovePinSheet({ start, onPlaced, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const [framing] = useState({ center: toLngLat(start), zoom: ZOOMS.street });
+  const framing = useSpotFraming(start);
   const [{ lat, lng }, setCentre] = useState(start);
   const inJapan = isInJapanBounds({ lat, lng });
   return (

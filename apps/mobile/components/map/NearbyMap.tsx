@@ -27,21 +27,22 @@ export default function NearbyMap(): ReactElement | null {
   const clearance = useBottomClearance();
   const [tapped, setTapped] = useState({ shopIds: [] as string[], at: 0 });
 
-  const stack = pins.data?.filter(({ cheapest }) => tapped.shopIds.includes(cheapest.shopId)) ?? [];
+  const stack = pins.data?.filter(({ shopId }) => tapped.shopIds.includes(shopId)) ?? [];
   const at = tapped.at % (stack.length || 1);
   const chosen = stack[at];
-  const chosenId = chosen?.cheapest.shopId;
+  const chosenId = chosen?.shopId;
   const shops = useMemo(() => shopFeatures(pins.data ?? [], chosenId), [pins.data, chosenId]);
   const { lat, lng } = origin ?? {};
   const view = useMemo(() => {
     if (lat === undefined || lng === undefined) return undefined;
-    const padding = { top: MARGIN, left: MARGIN, right: MARGIN, bottom: clearance };
+    // Even, so that zooming keeps the user in the middle.
+    const padding = { top: clearance, left: MARGIN, right: MARGIN, bottom: clearance };
     return {
       framing: { bounds: boundsAround({ lat, lng }, radius), padding },
       surroundings: surroundingsOf({ lat, lng }, radius),
     };
   }, [lat, lng, radius, clearance]);
-  if (!view) return null;
+  if (!view || !origin) return null;
 
   function status(): ReactElement | null {
     if (!online)
@@ -53,7 +54,7 @@ export default function NearbyMap(): ReactElement | null {
       );
     if (pins.error) return <ErrorNotice error={pins.error} onRetry={() => void pins.refetch()} />;
     if (!pins.data) return <Notice tone="neutral" icon="search" message={t('geo.map.looking')} />;
-    return pins.data.length ? null : <Notice message={t('geo.map.empty')} />;
+    return pins.data.length ? null : <Notice message={t('rescuing.home.empty')} />;
   }
 
   return (
@@ -80,6 +81,7 @@ export default function NearbyMap(): ReactElement | null {
         {chosen && (
           <PinPreview
             pin={chosen}
+            origin={origin}
             at={at}
             outOf={stack.length}
             onNext={() => setTapped({ ...tapped, at: at + 1 })}

@@ -1,18 +1,21 @@
 import type { ShopPin } from '@food-rescue/core/contract/nearby';
+import { metresBetween, type Point } from '@food-rescue/core/rules/distance';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import ListingRow from '@/components/listing/ListingRow';
 import Button from '@/components/shared/Button';
+import Card from '@/components/shared/Card';
+import ErrorNotice from '@/components/shared/ErrorNotice';
 import IconButton from '@/components/shared/IconButton';
-import Photo from '@/components/shared/Photo';
-import Text from '@/components/shared/Text';
-import { serverNow } from '@/lib/clock';
-import { formatDistance, formatWindow, formatYen } from '@/lib/i18n/format';
-import { shadows } from '@/theme/tokens';
+import Notice from '@/components/shared/Notice';
+import Spinner from '@/components/shared/Spinner';
+import { useListing } from '@/lib/queries/listings';
 
 interface Props {
   pin: ShopPin;
+  origin: Point;
   /** Its place among the shops that share a spot. */
   at: number;
   outOf: number;
@@ -21,73 +24,66 @@ interface Props {
 }
 
 /** A tapped shop and its cheapest food. */
-export default function PinPreview({ pin, at, outOf, onNext, onClose }: Props): ReactElement {
+export default function PinPreview({
+  pin,
+  origin,
+  at,
+  outOf,
+  onNext,
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { cheapest: listing, listingCount } = pin;
+  const { data: listing, error, fetchStatus, refetch } = useListing(pin.listingId);
+
+  function food(): ReactElement {
+    if (listing)
+      return (
+        <ListingRow showShop listing={{ ...listing, distanceM: metresBetween(origin, pin) }} />
+      );
+    if (fetchStatus === 'paused')
+      return <Notice icon="cloud-off" message={t('common.offlineHint')} />;
+    if (error) return <ErrorNotice error={error} onRetry={() => void refetch()} />;
+    return (
+      <Card className="h-28 items-center justify-center">
+        <Spinner />
+      </Card>
+    );
+  }
+
   return (
     <View
       testID="pin-preview"
       aria-live="polite"
-      className="gap-2 rounded-card bg-card p-3"
-      style={{ boxShadow: shadows.floating }}
+      className="gap-2"
+      style={{ pointerEvents: 'box-none' }}
     >
-      <Pressable
-        role="button"
-        onPress={() => navigation.navigate('Listing', { listingId: listing.id })}
-        className="flex-row gap-3 pr-8 active:opacity-70"
-      >
-        <Photo
-          small
-          url={listing.photoUrl}
-          category={listing.category}
-          className="h-[72px] w-[72px] rounded-tile"
-        />
-        <View className="flex-1">
-          <View className="flex-row gap-1.5">
-            <Text variant="caption" numberOfLines={1} className="shrink">
-              {listing.shop.name}
-            </Text>
-            <Text variant="caption">{formatDistance(listing.distanceM)}</Text>
-          </View>
-          <Text variant="heading" numberOfLines={1}>
-            {listing.name}
-          </Text>
-          <View className="flex-row flex-wrap items-baseline gap-x-2">
-            <Text variant="section" color="crust">
-              {formatYen(listing.rescuePriceYen)}
-            </Text>
-            <Text variant="tag" color="berry">
-              {formatWindow(listing, serverNow())}
-            </Text>
-          </View>
-        </View>
-      </Pressable>
-      <View className="absolute right-0 top-0">
-        <IconButton icon="close" color="muted" label={t('common.close')} onPress={onClose} />
-      </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row gap-2" style={{ pointerEvents: 'box-none' }}>
         <Button
-          variant="secondary"
+          variant="outline"
           size="small"
-          className="flex-1"
+          className="shrink"
           label={
-            listingCount > 1
-              ? t('geo.map.allListings', { count: listingCount })
+            pin.listingCount > 1
+              ? t('geo.map.allListings', { count: pin.listingCount })
               : t('geo.map.seeShop')
           }
-          onPress={() => navigation.navigate('ShopDetail', { shopId: listing.shopId })}
+          onPress={() => navigation.navigate('ShopDetail', { shopId: pin.shopId })}
         />
         {outOf > 1 && (
           <Button
             variant="outline"
             size="small"
-            className="flex-1"
+            className="shrink"
             label={t('geo.map.nextShop', { at: at + 1, outOf })}
             onPress={onNext}
           />
         )}
+        <View className="ml-auto">
+          <IconButton variant="raised" icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
       </View>
+      {food()}
     </View>
   );
 }

@@ -1,9 +1,8 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toLngLat } from '@/lib/map/features';
-import { ZOOMS } from '@/lib/map/overlays';
 import CentrePin from './CentrePin';
 import MapFrame from './MapFrame';
+import { useSpotFraming } from './use-spot-framing';
 
 interface Props {
   lat: number;
@@ -13,10 +12,7 @@ interface Props {
 
 export default function ShopMap({ lat, lng, name }: Props): ReactElement {
   const { t } = useTranslation();
-  const framing = useMemo(
-    () => ({ center: toLngLat({ lat, lng }), zoom: ZOOMS.street }),
-    [lat, lng],
-  );
+  const framing = useSpotFraming({ lat, lng });
   return (
     <MapFrame
       still

@@ -37,25 +37,33 @@ jest.mock('../../assets/geo/overview.pmtiles', () => 'overview.pmtiles', { virtu
 jest.mock('../../assets/geo/streets.pmtiles', () => 'streets.pmtiles', { virtual: true });
 jest.mock('../../assets/geo/glyphs.pbf', () => 'glyphs.pbf', { virtual: true });
 jest.mock(
-  '../../assets/geo/credits.json',
-  () => ({ sources: ['https://www.openstreetmap.org/copyright'], licences: [] }),
+  '../../assets/geo/about.json',
+  () => ({
+    hasStreets: true,
+    credits: { sources: ['https://www.openstreetmap.org/copyright'], licences: [] },
+  }),
   { virtual: true },
 );
 
 const HERE = { lat: 35.658, lng: 139.7016 };
-const pinOf = (id, name) => ({
+const pinOf = (shopId) => ({
+  ...HERE,
+  shopId,
+  listingId: `listing-${shopId}`,
   listingCount: 1,
-  cheapest: {
-    id: `listing-${id}`,
-    shopId: id,
-    name,
-    category: 'bread',
-    rescuePriceYen: 1200,
-    distanceM: 250,
-    pickupStart: '2027-01-13T09:00:00Z',
-    pickupEnd: '2027-01-13T12:00:00Z',
-    shop: { id, name: `Shop ${id}`, ...HERE },
-  },
+  rescuePriceYen: 1200,
+});
+const listingOf = (shopId, name) => ({
+  id: `listing-${shopId}`,
+  name,
+  category: 'bread',
+  status: 'open',
+  quantityLeft: 2,
+  originalPriceYen: 2000,
+  rescuePriceYen: 1200,
+  pickupStart: '2027-01-13T09:00:00Z',
+  pickupEnd: '2027-01-13T12:00:00Z',
+  shop: { id: shopId, name: `Shop ${shopId}`, ...HERE },
 });
 const featureOf = (properties) => ({
   geometry: { type: 'Point', coordinates: [139.7, 35.66] },
@@ -69,7 +77,11 @@ const tap = (properties) =>
   );
 
 async function openNearbyMap() {
-  answerWith({ 'GET /pins': { items: [pinOf('a', 'Melon pan'), pinOf('b', 'Curry pan')] } });
+  answerWith({
+    'GET /pins': { items: [pinOf('a'), pinOf('b')] },
+    'GET /listings/listing-a': listingOf('a', 'Melon pan'),
+    'GET /listings/listing-b': listingOf('b', 'Curry pan'),
+  });
   await signIn();
   await useWhereabouts.loaded();
   useWhereabouts.setState({ position: HERE });
@@ -97,7 +109,7 @@ test('a pin shows its food and opens the listing', async () => {
   expect(cluster).toBe(true);
   expect(data.features[0].properties.price).toBe('¥1,200');
   await tap({ shopId: 'b' });
-  fireEvent.press(screen.getByText('Curry pan'));
+  fireEvent.press(await screen.findByText('Curry pan'));
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: 'Listing',
     params: { listingId: 'listing-b' },
@@ -119,7 +131,7 @@ test('a cluster zooms in, or lists its shops when they share a spot', async () =
   ]);
   await tap({ cluster_id: 7, point_count: 2 });
   fireEvent.press(screen.getByText('Next shop (1/2)'));
-  expect(screen.getByText('Curry pan')).toBeOnTheScreen();
+  expect(await screen.findByText('Curry pan')).toBeOnTheScreen();
 });
 
 describe('the pin of a shop', () => {

@@ -1,5 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- how Metro bundles assets */
-import type { PackCredits } from '@food-rescue/core/rules/geo-pack';
+import type { AboutPack } from '@food-rescue/core/rules/geo-pack';
 import { Asset } from 'expo-asset';
 import type { GeoPack } from '@/lib/map/pack';
 
@@ -17,6 +17,5 @@ export async function loadGeoPack(): Promise<GeoPack> {
     fileOf(require('../../assets/geo/streets.pmtiles')),
     fileOf(require('../../assets/geo/glyphs.pbf')),
   ]);
-  const credits = require('../../assets/geo/credits.json') as PackCredits;
-  return { overview, streets, glyphs, credits };
+  return { ...(require('../../assets/geo/about.json') as AboutPack), overview, streets, glyphs };
 }

@@ -4,14 +4,7 @@ import { Protocol } from 'pmtiles';
 import { apiAddress } from '@/lib/api/address';
 import { answerTap, MOVE_MS, type CanvasHandle, type CanvasProps, type Framing } from './canvas';
 import { NO_FEATURES } from './features';
-import {
-  CLUSTERING,
-  ORIGIN_LAYER,
-  PRICE_PILL,
-  SHOP_LAYERS,
-  SURROUNDINGS_LAYERS,
-  ZOOMS,
-} from './overlays';
+import { CLUSTERING, PRICE_PILL, SHOP_LAYERS, SURROUNDINGS_LAYERS, ZOOMS } from './overlays';
 
 setWorkerUrl(apiAddress('/vendor/maplibre-gl-worker.mjs'));
 addProtocol('pmtiles', new Protocol().tile);
@@ -22,7 +15,6 @@ document.head.append(
   }),
 );
 
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- how Metro bundles assets
 const pill = require('../../assets/price-pill.png') as { uri: string };
 // Pins are smaller than a thumb, so a tap this near one counts.
 const TAP_SLACK = 9;
@@ -44,7 +36,7 @@ export function openMap(container: HTMLElement, latest: () => CanvasProps): Brow
         surroundings: { type: 'geojson', data: NO_FEATURES },
         shops: { type: 'geojson', data: NO_FEATURES, ...CLUSTERING },
       },
-      layers: [...mapStyle.layers, ...SURROUNDINGS_LAYERS, ORIGIN_LAYER, ...SHOP_LAYERS],
+      layers: [...mapStyle.layers, ...SURROUNDINGS_LAYERS, ...SHOP_LAYERS],
     },
     ...('bounds' in framing
       ? { bounds: framing.bounds, fitBoundsOptions: { padding: framing.padding } }

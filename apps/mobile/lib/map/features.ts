@@ -44,12 +44,8 @@ export function surroundingsOf(centre: Point, km: number): FeatureCollection {
 }
 
 export function shopFeatures(pins: ShopPin[], chosenShopId: string | undefined): FeatureCollection {
-  const features = pins.map(({ cheapest: { shop, rescuePriceYen } }) =>
-    pointAt(shop, {
-      shopId: shop.id,
-      price: formatYen(rescuePriceYen),
-      chosen: shop.id === chosenShopId,
-    }),
+  const features = pins.map(({ shopId, rescuePriceYen, ...point }) =>
+    pointAt(point, { shopId, price: formatYen(rescuePriceYen), chosen: shopId === chosenShopId }),
   );
   return { ...NO_FEATURES, features };
 }

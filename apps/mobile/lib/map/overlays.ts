@@ -8,7 +8,7 @@ import type {
 } from '@maplibre/maplibre-gl-style-spec';
 import { mapColors } from '@/theme/map-colors';
 
-export const ZOOMS = { least: 7, most: 18, street: 15.5 } as const;
+export const ZOOMS = { least: 7, most: 18, street: 15.5, stations: 13 } as const;
 
 /** Shops in one building stay a cluster at every zoom, so none hides behind another. */
 export const CLUSTERING = {
@@ -57,16 +57,22 @@ export const SURROUNDINGS_LAYERS: LayerSpecification[] = [
     filter: ['has', 'radius'],
     paint: { 'line-color': mapColors.radius, 'line-width': 1.5, 'line-dasharray': [3, 2] },
   },
+  {
+    // Wider than a cluster, so that it still shows beneath one.
+    id: 'origin-glow',
+    source: 'surroundings',
+    type: 'circle',
+    filter: ['!', ['has', 'radius']],
+    paint: { 'circle-radius': 34, 'circle-color': mapColors.origin, 'circle-opacity': 0.2 },
+  },
+  {
+    id: 'origin',
+    source: 'surroundings',
+    type: 'circle',
+    filter: ['!', ['has', 'radius']],
+    paint: dot(7, mapColors.origin),
+  },
 ];
-
-/** Drawn above the shops, so that it is never lost under a cluster. */
-export const ORIGIN_LAYER: LayerSpecification = {
-  id: 'origin',
-  source: 'surroundings',
-  type: 'circle',
-  filter: ['!', ['has', 'radius']],
-  paint: dot(6, mapColors.origin),
-};
 
 export const SHOP_LAYERS: LayerSpecification[] = [
   {

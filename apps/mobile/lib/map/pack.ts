@@ -1,6 +1,4 @@
-import type { PackCredits, TileArchive } from '@food-rescue/core/rules/geo-pack';
+import type { AboutPack, TileArchive } from '@food-rescue/core/rules/geo-pack';
 
-/** Where MapLibre finds the built geo pack. */
-export interface GeoPack extends Record<TileArchive | 'glyphs', string> {
-  credits: PackCredits;
-}
+/** The built geo pack, and where MapLibre finds its files. */
+export type GeoPack = AboutPack & Record<TileArchive | 'glyphs', string>;

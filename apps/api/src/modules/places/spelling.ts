@@ -3,9 +3,9 @@ import { foldForSearch } from '@food-rescue/core/rules/text';
 import { toRomaji } from 'wanakana';
 
 const OLD_FORMS =
-  '澁惠壽澤濱邊邉嶋嶌﨑嵜髙國廣龍櫻藏會舘曾檜萬與榮藝驛黑淺瀧龜眞條當德惣槇籠鷗麴冨峯渕埠莊圓學樂橫兒來靜豐爲彌鐵螢竈諫鶯桒巢穗稻縣區';
+  '澁惠壽澤濱邊邉嶋嶌﨑嵜髙國廣龍櫻藏會舘曾檜萬與榮藝驛黑淺瀧龜眞條當德惣槇籠鷗麴冨峯渕莊圓學樂橫兒來靜豐爲彌鐵螢竈諫鶯桒巢穗稻縣區靱溪藪籔關總舊';
 const NEW_FORMS =
-  '渋恵寿沢浜辺辺島島崎崎高国広竜桜蔵会館曽桧万与栄芸駅黒浅滝亀真条当徳総槙篭鴎麹富峰淵埠荘円学楽横児来静豊為弥鉄蛍釜諌鴬桑巣穂稲県区';
+  '渋恵寿沢浜辺辺島島崎崎高国広竜桜蔵会館曽桧万与栄芸駅黒浅滝亀真条当徳総槙篭鴎麹富峰淵荘円学楽横児来静豊為弥鉄蛍釜諌鴬桑巣穂稲県区靭渓薮薮関総旧';
 const VARIANTS = new Map([
   ...[...OLD_FORMS].map((form, at): [string, string] => [form, NEW_FORMS.charAt(at)]),
   ...Object.entries({ 御: 'お', ゐ: 'い', ゑ: 'え', づ: 'ず', ぢ: 'じ' }),
