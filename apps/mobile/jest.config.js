@@ -8,7 +8,13 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', '^axios$': require.resolve('axios') },
   transform: {
-    '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        plugins: [require.resolve('./testing/dynamic-import')],
+        caller: { name: 'metro', bundler: 'metro', platform },
+      },
+    ],
   },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED})`],
 });

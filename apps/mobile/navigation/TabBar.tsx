@@ -20,47 +20,54 @@ const ICONS: Record<keyof TabParams, IconName> = {
 export default function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View
-      role="tablist"
-      className="absolute left-2 right-2 flex-row rounded-card bg-card px-1"
-      style={{
-        bottom: insets.bottom + TAB_BAR_GAP,
-        height: TAB_BAR_HEIGHT,
-        boxShadow: shadows.floating,
-      }}
-    >
-      {state.routes.map(({ key, name }, index) => {
-        const tab = name as keyof TabParams;
-        const selected = index === state.index;
-        const open = (): void => {
-          navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-          navigation.navigate(name);
-        };
-        return (
-          <Pressable
-            key={key}
-            role="tab"
-            aria-selected={selected}
-            onPress={open}
-            className="min-w-11 flex-auto items-center justify-center gap-0.5 active:opacity-60"
-          >
-            <View
-              className={`h-7 w-11 items-center justify-center rounded-full ${selected ? 'bg-leaf' : 'bg-transparent'}`}
+    <>
+      {/* Keeps scraps of the list from showing in the gap under the bar. */}
+      <View
+        className="absolute bottom-0 left-0 right-0 bg-page"
+        style={{ height: insets.bottom + TAB_BAR_GAP + TAB_BAR_HEIGHT / 2 }}
+      />
+      <View
+        role="tablist"
+        className="absolute left-2 right-2 flex-row rounded-card bg-card px-1"
+        style={{
+          bottom: insets.bottom + TAB_BAR_GAP,
+          height: TAB_BAR_HEIGHT,
+          boxShadow: shadows.floating,
+        }}
+      >
+        {state.routes.map(({ key, name }, index) => {
+          const tab = name as keyof TabParams;
+          const selected = index === state.index;
+          const open = (): void => {
+            navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+            navigation.navigate(name);
+          };
+          return (
+            <Pressable
+              key={key}
+              role="tab"
+              aria-selected={selected}
+              onPress={open}
+              className="min-w-11 flex-auto items-center justify-center gap-0.5 active:opacity-60"
             >
-              <Icon name={ICONS[tab]} color={selected ? 'white' : 'muted'} />
-            </View>
-            <Text
-              variant="tag"
-              color={selected ? 'leaf' : 'muted'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.1}
-              className="text-[11px] tracking-tight"
-            >
-              {t(`common.tabs.${tab}`)}
-            </Text>
-          </Pressable>
-        );
-      })}
-    </View>
+              <View
+                className={`h-7 w-11 items-center justify-center rounded-full ${selected ? 'bg-leaf' : 'bg-transparent'}`}
+              >
+                <Icon name={ICONS[tab]} color={selected ? 'white' : 'muted'} />
+              </View>
+              <Text
+                variant="tag"
+                color={selected ? 'leaf' : 'muted'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.1}
+                className="text-[11px] tracking-tight"
+              >
+                {t(`common.tabs.${tab}`)}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </>
   );
 }

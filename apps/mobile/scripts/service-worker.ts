@@ -7,7 +7,7 @@ export async function writeServiceWorker(outDir: string): Promise<void> {
     globDirectory: outDir,
     swDest: path.join(outDir, 'service-worker.js'),
     globPatterns: ['index.html', '_expo/**', 'assets/assets/*.png', 'assets/fonts/*'],
-    globIgnores: ['assets/fonts/rare-*'],
+    globIgnores: ['assets/fonts/noto-*'],
     dontCacheBustURLsMatching: /[.-][\da-f]{32}\./,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/(v1|geo|vendor)\//],

@@ -9,6 +9,15 @@ import { publish } from './publish';
 const ICON_FONT =
   '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialIcons.ttf';
 
+// Epilogue's own metrics set its letters high in the line.
+const CENTRED_EPILOGUE = 'ascent-override:92%;descent-override:20%';
+
+/** A Japanese page needs hundreds of kilobytes of glyphs, so a face that the device has comes first. */
+const INSTALLED_JAPANESE = {
+  400: ['NotoSansCJKjp-Regular', 'HiraginoSans-W3', 'YuGothic-Medium'],
+  700: ['NotoSansCJKjp-Bold', 'HiraginoSans-W6', 'YuGothic-Bold'],
+};
+
 function read(specifier: string): Buffer {
   return readFileSync(require.resolve(specifier));
 }
@@ -17,8 +26,15 @@ function publishFont(outDir: string, name: string, content: Buffer | string): st
   return publish(outDir, `assets/fonts/${name}`, content);
 }
 
-function fontFace(family: string, weight: string, url: string, extra: string): string {
-  return `@font-face{font-family:"${family}";font-weight:${weight};src:url(${url});${extra}}`;
+function fontFace(
+  family: string,
+  weight: string,
+  url: string,
+  extra: string,
+  installed: string[] = [],
+): string {
+  const sources = [...installed.map((name) => `local("${name}")`), `url(${url})`];
+  return `@font-face{font-family:"${family}";font-weight:${weight};src:${sources.join()};${extra}}`;
 }
 
 /** Like Tailwind with classes: any quoted word in the source that names an icon is kept. */
@@ -49,7 +65,8 @@ function latinRules(outDir: string): string[] {
   return cuts.map(([family, slug, weight]) => {
     const font = read(`@fontsource/${slug}/files/${slug}-latin-${weight}-normal.woff2`);
     const url = publishFont(outDir, `${slug}-${weight}.woff2`, font);
-    return fontFace(family, String(weight), url, 'font-display:swap');
+    const metrics = family === faces.heading ? CENTRED_EPILOGUE : '';
+    return fontFace(family, String(weight), url, `font-display:swap;${metrics}`);
   });
 }
 
@@ -58,16 +75,17 @@ function japaneseRules(outDir: string): string[] {
     read('@fontsource/noto-sans-jp/unicode.json').toString(),
   );
   const slices = Object.entries(ranges).filter(([name]) => name.startsWith('['));
-  return [400, 700].flatMap((weight) =>
+  return Object.entries(INSTALLED_JAPANESE).flatMap(([weight, installed]) =>
     slices.map(([name, range]) => {
       const slice = `noto-sans-jp-${name.slice(1, -1)}-${weight}`;
       const font = read(`@fontsource/noto-sans-jp/files/${slice}-normal.woff2`);
-      const url = publishFont(outDir, `rare-${slice}.woff2`, font);
+      const url = publishFont(outDir, `${slice}.woff2`, font);
       return fontFace(
         faces.japanese,
-        String(weight),
+        weight,
         url,
         `font-display:swap;unicode-range:${range}`,
+        installed,
       );
     }),
   );

@@ -1,0 +1,11 @@
+/** A Babel plugin for Jest, which cannot run `import()`: it becomes a promise of `require()`. */
+module.exports = ({ template }) => ({
+  visitor: {
+    CallExpression(path) {
+      if (path.node.callee.type !== 'Import') return;
+      path.replaceWith(
+        template.expression.ast`Promise.resolve().then(() => require(${path.node.arguments[0]}))`,
+      );
+    },
+  },
+});
