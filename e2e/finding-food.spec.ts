@@ -1,20 +1,15 @@
 import { createRequire } from 'node:module';
-import { AxeBuilder } from '@axe-core/playwright';
-import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
 import { SHIBUYA, givenListing, givenShop, givenUser } from '../apps/api/src/testing/given';
-import { startTestServer } from '../apps/api/src/testing/server';
+import { expect, expectAccessible, screenshot, test } from './support/test';
 
 // The app's package is CommonJS.
 const { mapColors } = createRequire(import.meta.url)('../apps/mobile/theme/map-colors');
 
-let server;
-let requests;
-
 const northOfShibuya = (metres) => ({ ...SHIBUYA, lat: SHIBUYA.lat + metres / 111_195 });
 
-test.beforeAll(async () => {
-  server = await startTestServer();
+/** A signed-in phone with no location, and four shops north and south of Shibuya. */
+async function openAmongShops(server, open) {
   const stock = [
     ['こむぎ堂', 'メロンパン', 'bread', northOfShibuya(-1500)],
     ['Deli Sakura', '唐揚げ弁当', 'deli', northOfShibuya(1500)],
@@ -27,29 +22,11 @@ test.beforeAll(async () => {
       category,
     });
   }
-});
-test.afterAll(() => server.close());
-
-test.beforeEach(async ({ page, context }) => {
-  requests = [];
-  context.on('request', (request) => requests.push(request.url()));
-  await context.route(
-    (url) => url.origin !== server.url,
-    (route) => route.abort(),
-  );
-  const { id: userId, token } = await givenUser(server);
-  await page.addInitScript(
-    (session) => localStorage.setItem('session', session),
-    JSON.stringify({ userId, token }),
-  );
-  await page.goto(server.url);
-});
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
-    .analyze();
-  expect(violations).toEqual([]);
+  return open('/', {
+    user: await givenUser(server),
+    position: null,
+    viewport: { width: 390, height: 780 },
+  });
 }
 
 async function lookAroundShibuya(page) {
@@ -88,7 +65,9 @@ async function tapOnly(page, color) {
   await page.mouse.click(before[0].x, before[0].y);
 }
 
-test('with location denied, a station is picked and remembered', async ({ page, context }) => {
+test('with location denied, a station is picked and remembered', async ({ server, open }) => {
+  const page = await openAmongShops(server, open);
+  const context = page.context();
   const devtools = await context.newCDPSession(page);
   const { targetInfo } = await devtools.send('Target.getTargetInfo');
   await devtools.send('Browser.setPermission', {
@@ -114,7 +93,14 @@ test('with location denied, a station is picked and remembered', async ({ page, 
   await expect(page.getByText('Near Shibuya Station')).toBeVisible();
 });
 
-test('the map draws tiles, clusters and pins with every other host blocked', async ({ page }) => {
+test('the map draws tiles, clusters and pins with every other host blocked', async ({
+  server,
+  open,
+}) => {
+  const page = await openAmongShops(server, open);
+  const requests = [];
+  page.context().on('request', (request) => requests.push(request.url()));
+  await page.reload();
   await lookAroundShibuya(page);
   expect(requests.filter((url) => /browser-map|maplibre|pmtiles/.test(url))).toEqual([]);
   await page.getByRole('radio', { name: 'Map' }).click();
@@ -127,6 +113,7 @@ test('the map draws tiles, clusters and pins with every other host blocked', asy
   // Without tiles the whole map would be the sea behind them.
   expect((await patchesOf(page, mapColors.land)).length).toBeGreaterThan(3);
   await expectAccessible(page);
+  await screenshot(page, 'map');
   await preview.getByRole('button', { name: 'Close' }).click();
 
   await tapOnly(page, mapColors.cluster);
@@ -145,9 +132,11 @@ test('the map draws tiles, clusters and pins with every other host blocked', asy
 });
 
 test('search folds kana, remembers only finished words, and works offline', async ({
-  page,
-  context,
+  server,
+  open,
 }) => {
+  const page = await openAmongShops(server, open);
+  const context = page.context();
   await lookAroundShibuya(page);
   await page.getByRole('tab', { name: 'Search' }).click();
   const field = page.getByRole('textbox', { name: 'Search shops and food' });
