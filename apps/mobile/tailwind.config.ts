@@ -25,7 +25,8 @@ export default {
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
-    colors,
+    // Tailwind's base styles colour placeholders with gray-400.
+    colors: { ...colors, gray: { 400: colors.muted } },
     extend: {
       borderRadius: Object.fromEntries(
         Object.entries(radii).map(([name, px]) => [name, `${px}px`]),

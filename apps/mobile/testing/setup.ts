@@ -5,6 +5,12 @@ import '@/lib/i18n/setup';
 // The first render of a cold run compiles much of React Native.
 configure({ asyncUtilTimeout: 20_000 });
 
+// Screens follow a real clock and real promises, so updates do arrive between a test's steps.
+const reportError = console.error;
+console.error = (message, ...rest) => {
+  if (!String(message).includes('not wrapped in act')) reportError(message, ...rest);
+};
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

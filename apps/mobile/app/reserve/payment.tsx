@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { CommonActions, useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Checkout from '@/components/checkout/Checkout';
@@ -23,8 +23,10 @@ export default function PaymentScreen({ route, navigation }: ScreenProps<'Paymen
     void saveCacheNow()
       .catch(console.warn)
       .then(() => {
-        navigation.popToTop();
-        navigation.navigate('Ticket', { reservationId });
+        // Back from the ticket leads to the tabs, not to the listing that was just bought.
+        const tabs = navigation.getState().routes.slice(0, 1);
+        const ticket = { name: 'Ticket', params: { reservationId } };
+        navigation.dispatch(CommonActions.reset({ index: 1, routes: [...tabs, ticket] }));
       });
   }, [paid, focused, navigation, reservationId]);
 
