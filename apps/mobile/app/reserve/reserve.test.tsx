@@ -12,7 +12,9 @@ import PaymentScreen from './payment';
 
 jest.mock('@stripe/stripe-react-native', () => ({}));
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
 const routeName = () => navigationRef.getCurrentRoute().name;
 beforeEach(() => setServerTime());
 
@@ -74,6 +76,6 @@ test("letting go of a hold asks first, in the system's dialog", async () => {
   await press('Change or let go of this order');
   expect(calls.some(({ route }) => route.endsWith('cancel'))).toBe(false);
 
-  await act(async () => alert.mock.lastCall[2][1].onPress());
+  alert.mock.lastCall[2][1].onPress();
   await screen.findByText('The hold has ended');
 });
