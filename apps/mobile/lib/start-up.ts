@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { loadLinkedScreen } from '@/navigation/linking';
 import { navigationRef } from '@/navigation/root-ref';
 import { useWhereabouts } from '@/stores/filters';
 import { restoreLanguage } from '@/stores/language';
@@ -27,7 +28,7 @@ export function useStartUp(): OpenAccount | null {
 
     let stop: (() => void) | undefined;
     watchConnectivity();
-    void Promise.allSettled([restoreSession(), restoreLanguage(), restoreClock()]).then(() => {
+    void Promise.allSettled([restoreSession(), restoreLanguage(), restoreClock(), loadLinkedScreen()]).then(() => {
       stop = useSession.subscribe(({ session }) => {
         // The next person to sign in starts at Home, not among the last one's screens.
         if (!session && navigationRef.isReady())

@@ -2,21 +2,25 @@ import { createElement, useEffect, useState, type ComponentType, type ReactEleme
 import Loading from '@/components/shared/Loading';
 import type { ScreenEntry } from './area';
 
+const loaded = new Map<ScreenEntry['load'], ComponentType>();
+
+export async function loadScreen(load: ScreenEntry['load']): Promise<ComponentType> {
+  const screen = (await load()).default as ComponentType;
+  loaded.set(load, screen);
+  return screen;
+}
+
 /** Not `React.lazy`: once Suspense shows its fallback, it holds it for 300 ms however fast the code came. */
 export function lazyScreen(load: ScreenEntry['load']): ComponentType {
-  let loaded: ComponentType | undefined;
   return function LazyScreen(props: object): ReactElement {
     const [{ screen, failure }, setOutcome] = useState<{
       screen?: ComponentType;
       failure?: unknown;
-    }>({ screen: loaded });
+    }>({ screen: loaded.get(load) });
     useEffect(() => {
       if (screen) return;
-      load().then(
-        (module) => {
-          loaded = module.default as ComponentType;
-          setOutcome({ screen: loaded });
-        },
+      loadScreen(load).then(
+(ready) => setOutcome({ screen: ready }),
         (error: unknown) => setOutcome({ failure: error }),
       );
     }, [screen]);

@@ -1,6 +1,7 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { apiAddress } from '@/lib/api/address';
 import type { ScreenEntry } from './area';
+import { loadScreen } from './lazy-screens';
 import { screens, tabs, type RootParams } from './routes';
 
 function paths(entries: Record<string, ScreenEntry>): Record<string, string> {
@@ -15,3 +16,10 @@ export const linking: LinkingOptions<RootParams> = {
     screens: { Tabs: { screens: paths(tabs) }, ...paths(screens) },
   },
 };
+
+/** On web, fetches the screen that the address names, so that it is in the very first render. */
+export async function loadLinkedScreen(): Promise<void> {
+  const name = getStateFromPath(globalThis.location?.pathname ?? '', linking.config)?.routes.at(-1)?.name;
+  const entry = (screens as Record<string, ScreenEntry>)[name ?? ''];
+  if (entry) await loadScreen(entry.load);
+}

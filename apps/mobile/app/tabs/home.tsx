@@ -2,15 +2,13 @@ import { Suspense, lazy, useState, type ReactElement } from 'react';
 import FilterBar from '@/components/browse/FilterBar';
 import HomeHeader from '@/components/browse/HomeHeader';
 import LocationWelcome from '@/components/browse/LocationWelcome';
-import type { HomeView } from '@/components/browse/MapSwitch';
+import MapSwitch, { type HomeView } from '@/components/browse/MapSwitch';
 import NearbyList from '@/components/browse/NearbyList';
 import { useFreshPosition } from '@/components/browse/use-fresh-position';
 import Loading from '@/components/shared/Loading';
 import Screen from '@/components/shared/Screen';
 import { useOrigin } from '@/stores/filters';
 
-// The list is drawn without waiting for the animation library or the map.
-const MapSwitch = lazy(() => import('@/components/browse/MapSwitch'));
 const NearbyMap = lazy(() => import('@/components/map/NearbyMap'));
 
 export default function HomeScreen(): ReactElement {
@@ -22,9 +20,7 @@ export default function HomeScreen(): ReactElement {
     <Screen scroll={false} header={<HomeHeader />}>
       <FilterBar />
       <Suspense fallback={<Loading />}>{view === 'list' ? <NearbyList /> : <NearbyMap />}</Suspense>
-      <Suspense>
-        <MapSwitch view={view} onChange={setView} />
-      </Suspense>
+<MapSwitch view={view} onChange={setView} />
     </Screen>
   );
 }

@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
+import { Suspense, lazy, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import Icon from '@/components/shared/Icon';
 import Text from '@/components/shared/Text';
 import { useBottomClearance } from '@/components/shared/use-bottom-clearance';
 import { colors, shadows } from '@/theme/tokens';
+
+// Reanimated is a quarter of Home's weight on web, so it is fetched at the first touch.
+const SlidingThumb = lazy(() => import('./SlidingThumb'));
 
 const SIDES = [
   { view: 'list', icon: 'view-agenda' },
@@ -33,12 +35,9 @@ interface Props {
 export default function MapSwitch({ view, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const bottom = useBottomClearance() - 8;
-  const slide = useAnimatedStyle(
-    () => ({
-      transform: [{ translateX: withTiming(view === 'map' ? SIDE_WIDTH : 0, { duration: 180 }) }],
-    }),
-    [view],
-  );
+  const [touched, setTouched] = useState(false);
+  const offset = view === 'map' ? SIDE_WIDTH : 0;
+  const still = <View style={[THUMB, { transform: [{ translateX: offset }] }]} />;
   return (
     <View
       role="radiogroup"
@@ -46,7 +45,7 @@ export default function MapSwitch({ view, onChange }: Props): ReactElement {
       className="absolute flex-row self-center rounded-full bg-leaf-night px-1"
       style={{ bottom, boxShadow: shadows.floating }}
     >
-      <Animated.View style={[THUMB, slide]} />
+      <Suspense fallback={still}>{touched ? <SlidingThumb offset={offset} style={THUMB} /> : still}</Suspense>
       {SIDES.map((side) => {
         const color = side.view === view ? 'leaf-night' : 'white';
         return (
@@ -54,7 +53,8 @@ export default function MapSwitch({ view, onChange }: Props): ReactElement {
             key={side.view}
             role="radio"
             aria-checked={side.view === view}
-            onPress={() => onChange(side.view)}
+            onPressIn={() => setTouched(true)}
+onPress={() => onChange(side.view)}
             className="h-11 flex-row items-center justify-center gap-1.5 active:opacity-70"
             style={{ width: SIDE_WIDTH }}
           >
