@@ -8,7 +8,7 @@ import {
   givenShop,
   givenUser,
 } from '../apps/api/src/testing/given';
-import { offlineReady } from './support/phone';
+import { offlineReady, savedOnPhone } from './support/phone';
 import { expect, expectAccessible, screenshot, seen, test } from './support/test';
 
 const ONE_KM_NORTH = { lat: SHIBUYA.lat + 0.009, lng: SHIBUYA.lng };
@@ -185,10 +185,8 @@ test('check 11: from a cold start offline the ticket opens, Home is marked and r
   const { code } = await givenPaid(user, listing);
   const page = await open('/', { user, serviceWorkers: 'allow' });
   await offlineReady(page);
-  await page.waitForFunction(
-    ([key, ...wanted]) => wanted.every((text) => localStorage[key]?.includes(text)),
-    [`account/${user.id}/queries`, code, 'saved-listings'],
-  );
+  await savedOnPhone(page, code);
+  await savedOnPhone(page, 'saved-listings');
 
   await page.context().setOffline(true);
   await page.context().setGeolocation({ latitude: SHIBUYA.lat + 0.003, longitude: SHIBUYA.lng });

@@ -12,18 +12,18 @@ test('a link opened while signed out is followed after sign-in, and a 401 clears
   const stored = () => page.evaluate(() => JSON.stringify(localStorage));
 
   await page.getByLabel('E-mail').fill(user.email);
-  await page.getByLabel('Password').fill('not my password');
+  await page.getByRole('textbox', { name: 'Password' }).fill('not my password');
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
   await expect(seen(page, 'The e-mail address or password is wrong.')).toBeVisible();
-  await page.getByLabel('Password').fill(user.password);
-  await page.getByLabel('Password').press('Enter');
+  await page.getByRole('textbox', { name: 'Password' }).fill(user.password);
+  await page.getByRole('textbox', { name: 'Password' }).press('Enter');
   await expect(page.getByRole('button', { name: 'Reserve and pay' })).toBeEnabled();
   await expect.poll(stored).toContain(code);
 
   const { token } = await page.evaluate(() => JSON.parse(localStorage.session));
   await server.call('POST /auth/sign-out', { headers: { authorization: `Bearer ${token}` } });
   await page.reload();
-  await expect(page.getByLabel('Password')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Password' })).toBeVisible();
   await expect.poll(stored).not.toContain(user.id);
 });
 

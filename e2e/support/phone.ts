@@ -1,7 +1,9 @@
 import type { Point } from '@food-rescue/core/rules/distance';
 import type { Language } from '@food-rescue/core/rules/languages';
-import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+import { expect, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
 import { SHIBUYA } from '../../apps/api/src/testing/given';
+
+const PATIENCE = { timeout: 60_000 };
 
 export interface PhoneOptions extends BrowserContextOptions {
   /** Starts signed in as this user. */
@@ -43,5 +45,12 @@ export async function openPhone(
 
 /** Waits until the app can start offline. The phone needs `serviceWorkers: 'allow'`. */
 export async function offlineReady(page: Page): Promise<void> {
-  await page.waitForFunction('navigator.serviceWorker.controller?.state === "activated"');
+  await expect
+    .poll(() => page.evaluate('navigator.serviceWorker.controller?.state'), PATIENCE)
+    .toBe('activated');
+}
+
+/** Waits until the text, such as a ticket's code, is in what the app has saved. */
+export async function savedOnPhone(page: Page, text: string): Promise<void> {
+  await expect.poll(() => page.evaluate('JSON.stringify(localStorage)'), PATIENCE).toContain(text);
 }

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Suspense, lazy, useState, type ReactElement } from 'react';
+import { Suspense, lazy, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import AppFrame from '@/components/shared/AppFrame';
@@ -12,7 +12,10 @@ import { navigationRef } from '@/navigation/root-ref';
 import RootStack from '@/navigation/RootStack';
 import { colors } from '@/theme/tokens';
 
-const SignedInEffects = lazy(() => import('./signed-in-effects'));
+// If a browser cannot fetch these, the screens still work, without live updates until a reload.
+const SignedInEffects = lazy<ComponentType<{ token: string }>>(() =>
+  import('./signed-in-effects').catch(() => ({ default: () => null })),
+);
 
 const THEME = {
   ...DefaultTheme,
