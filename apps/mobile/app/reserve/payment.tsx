@@ -24,7 +24,7 @@ export default function PaymentScreen({ route, navigation }: ScreenProps<'Paymen
       .catch(console.warn)
       .then(() => {
         // Back from the ticket leads to the tabs, not to the listing that was just bought.
-        const tabs = navigation.getState().routes.slice(0, 1);
+        const tabs = navigation.getState().routes.slice(0, 1) as { name: string }[];
         const ticket = { name: 'Ticket', params: { reservationId } };
         navigation.dispatch(CommonActions.reset({ index: 1, routes: [...tabs, ticket] }));
       });
