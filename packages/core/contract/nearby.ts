@@ -3,7 +3,7 @@ import { DEFAULT_RADIUS_KM, RADII_KM } from '../rules/distance';
 import { CATEGORIES } from '../rules/listings';
 import { BADGES } from '../rules/ratings';
 import type { EndpointTable } from './endpoint';
-import { listOf, queryFlag, queryNumber, queryPoint, text } from './fields';
+import { id, listOf, queryFlag, queryNumber, queryPoint, text } from './fields';
 import { listing } from './listings';
 
 export const nearbyListing = listing.extend({ distanceM: z.int() });
@@ -31,8 +31,15 @@ const distanceCursor = z
   .transform((cursor) => ({ distanceM: Number.parseInt(cursor, 10), id: cursor.slice(-36) }));
 export type DistanceCursor = z.output<typeof distanceCursor>;
 
-/** A shop on the map: its cheapest matching listing, and how many match. */
-export const shopPin = z.object({ listingCount: z.int(), cheapest: nearbyListing });
+/** A shop on the map: how many of its listings match, and the cheapest of them. */
+export const shopPin = z.object({
+  shopId: id,
+  lat: z.number(),
+  lng: z.number(),
+  listingCount: z.int(),
+  listingId: id,
+  rescuePriceYen: z.int(),
+});
 export type ShopPin = z.output<typeof shopPin>;
 
 export const nearbyEndpoints = {

@@ -85,6 +85,7 @@ export const reservationErrors = {
   below_minimum_charge: [422, 'The total is below the smallest card charge'],
   idempotency_key_reused: [422, 'This Idempotency-Key was used for a different request'],
   too_late_to_cancel: [409, 'A reservation can be cancelled up to 30 minutes before pickup'],
+  pickup_upcoming: [409, 'Collect or cancel your paid reservations first'],
   /** details: status */
   reservation_changed: [409, "The reservation's status does not allow this"],
 } as const satisfies ErrorTable;

@@ -1,4 +1,4 @@
-import { MINUTE_MS, epochMs, shifted, type Instant } from './japan-time';
+import { HOUR_MS, MINUTE_MS, epochMs, shifted, type Instant } from './japan-time';
 
 export const RESERVATION_STATUSES = [
   'held',
@@ -17,6 +17,8 @@ export type Canceller = (typeof CANCELLERS)[number];
 export const HOLD_MS = 5 * MINUTE_MS;
 export const CANCEL_NOTICE_MS = 30 * MINUTE_MS;
 export const NO_SHOW_GRACE_MS = 30 * MINUTE_MS;
+/** How long after its slot an uncollected ticket stays under Upcoming. */
+export const LATE_TICKET_MS = 3 * HOUR_MS;
 export const MOST_HOLDS = 3;
 export const MOST_UNITS_RESERVED = 5;
 

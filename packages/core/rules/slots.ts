@@ -55,6 +55,11 @@ export function isPickupNow(window: PickupWindow, now: Instant): boolean {
   return epochMs(window.pickupStart) <= epochMs(now) && hasSlotLeft(window, now);
 }
 
+/** The last hour of a window. */
+export function isLastCall(window: PickupWindow, now: Instant): boolean {
+  return epochMs(window.pickupEnd) - epochMs(now) <= HOUR_MS && hasSlotLeft(window, now);
+}
+
 export function slotProblem(
   window: PickupWindow,
   pickupAt: Instant,

@@ -1,0 +1,3 @@
+import type { PhotoProcessor } from '../ports/photos';
+
+export const sharpPhotos: PhotoProcessor = {};

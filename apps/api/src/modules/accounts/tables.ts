@@ -1,0 +1,16 @@
+import { LANGUAGES } from '@food-rescue/core/rules/languages';
+import { boolean, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { moment } from '../../db/columns';
+
+export const language = pgEnum('language', LANGUAGES);
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  email: text().notNull().unique(),
+  displayName: text().notNull(),
+  passwordHash: text(),
+  language: language().notNull().default('ja'),
+  notifyEnabled: boolean().notNull().default(true),
+  createdAt: moment().notNull(),
+});
+export type UserRow = typeof users.$inferSelect;

@@ -1,0 +1,4 @@
+import type { Module } from '../../platform/module';
+import { placeRoutes } from './routes';
+
+export const placesModule: Module = { routes: placeRoutes };

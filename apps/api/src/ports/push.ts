@@ -1,0 +1,3 @@
+export interface Push {
+  send(userId: string, payload: object): Promise<void>;
+}
