@@ -1,4 +1,4 @@
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { answerError } from './http/errors';
 import { acceptJson } from './http/json';
 import { describeApi } from './http/openapi';
@@ -12,7 +12,7 @@ const BODY_LIMIT_BYTES = 64 * 1024;
 export async function buildApp(ctx: Context): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 120_000,
     trustProxy: ctx.config.trustedProxies.length > 0 && ctx.config.trustedProxies,

@@ -11,7 +11,7 @@ export const isoTime = z.string().meta({ format: 'date-time' });
 
 /** A time in a request. It needs an offset, since a bare one could be Japan's or UTC. */
 export const instant = z.iso
-  .datetime({ offset: true })
+  .datetime({ offset: true, abort: true })
   .transform((iso) => new Date(iso))
   .refine((date) => date.getUTCFullYear() >= 2000 && date.getUTCFullYear() < 2200, 'out_of_range');
 

@@ -9,9 +9,7 @@ const CONTENT_HASH = /[.-][\da-f]{32}\./;
 
 /** The web build and the map's files, under a policy that allows no other origin. */
 export async function serveWebApp(app: FastifyInstance, ctx: Context): Promise<void> {
-  const { webDir, geoDir, mode, stripe } = ctx.config;
-  // The hosts that Stripe's security guide lists for Stripe.js.
-  const cardScripts = stripe ? ['https://js.stripe.com', 'https://*.js.stripe.com'] : [];
+  const { webDir, geoDir, mode } = ctx.config;
   await app.register(async (web) => {
     await web.register(helmet, {
       strictTransportSecurity: mode === 'production',
@@ -19,13 +17,13 @@ export async function serveWebApp(app: FastifyInstance, ctx: Context): Promise<v
         useDefaults: false,
         directives: {
           defaultSrc: ["'self'"],
-          scriptSrc: ["'self'", "'wasm-unsafe-eval'", ...cardScripts],
+          scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
           // react-native-web writes its styles into the page.
           styleSrc: ["'self'", "'unsafe-inline'"],
           imgSrc: ["'self'", 'data:', 'blob:'],
           workerSrc: ["'self'", 'blob:'],
-          connectSrc: ["'self'", 'data:', 'blob:', ...(stripe ? ['https://api.stripe.com'] : [])],
-          frameSrc: stripe ? [...cardScripts, 'https://hooks.stripe.com'] : ["'none'"],
+          connectSrc: ["'self'", 'data:', 'blob:'],
+          frameSrc: ["'none'"],
           objectSrc: ["'none'"],
           baseUri: ["'none'"],
           formAction: ["'self'"],
