@@ -10,7 +10,8 @@ import {
 } from '../rules/listings';
 import { windowProblem } from '../rules/slots';
 import type { EndpointTable, ErrorTable } from './endpoint';
-import { id, instant, isoTime, line, text, wholeNumber } from './fields';
+import { id, instant, isoTime, line, listOf, text, wholeNumber } from './fields';
+import { photoUrl } from './photos';
 import { shopSummary } from './shops';
 
 export const listing = z.object({
@@ -42,7 +43,7 @@ export const listingInput = z
     category: z.enum(CATEGORIES),
     description: text(1000).default(''),
     allergens: text(500).default(''),
-    photoUrl: line(500).nullish(),
+    photoUrl: photoUrl.nullish(),
     originalPriceYen: wholeNumber(1, HIGHEST_PRICE_YEN),
     rescuePriceYen: wholeNumber(1, HIGHEST_PRICE_YEN),
     quantityTotal: wholeNumber(1, MOST_UNITS_LISTED),
@@ -67,6 +68,27 @@ export const listingEndpoints = {
     response: listing,
     status: 201,
   },
+  'GET /shops/:id/own-listings': {
+    summary: "For members: the shop's listings on sale, its drafts, and those of the last week",
+    response: listOf(listing),
+  },
+  'PUT /listings/:id': {
+    summary: 'Edit a listing; the status open publishes a draft',
+    body: listingInput,
+    response: listing,
+  },
+  'POST /listings/:id/stock': {
+    summary: 'Add units to a listing, or take unreserved ones away',
+    body: z.object({ by: z.int().min(-MOST_UNITS_LISTED).max(MOST_UNITS_LISTED) }),
+    response: listing,
+  },
+  'POST /listings/:id/withdraw': {
+    summary: 'Withdraw a listing and end its holds; refused while it has paid reservations',
+    response: listing,
+  },
 } as const satisfies EndpointTable;
 
-export const listingErrors = {} as const satisfies ErrorTable;
+export const listingErrors = {
+  listing_ended: [409, 'This listing has closed or was withdrawn'],
+  listing_has_paid_reservations: [409, 'Cancel the paid reservations first, which refunds them'],
+} as const satisfies ErrorTable;

@@ -1,8 +1,10 @@
 import { z } from 'zod';
+import { MOST_SHOP_PHOTOS } from '../rules/photos';
 import { BADGES } from '../rules/ratings';
 import { SHOP_STATUSES, SHOP_TYPES } from '../rules/shops';
 import type { EndpointTable, ErrorTable } from './endpoint';
 import { id, isoTime, latitudeInJapan, line, longitudeInJapan } from './fields';
+import { photoUrl } from './photos';
 
 export const shopSummary = z.object({
   id,
@@ -31,6 +33,8 @@ export const shop = shopSummary.extend({
 });
 export type Shop = z.output<typeof shop>;
 
+const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'not_a_time');
+
 export const shopInput = z.object({
   name: line(80),
   type: z.enum(SHOP_TYPES),
@@ -38,6 +42,11 @@ export const shopInput = z.object({
   phone: line(30),
   lat: latitudeInJapan.optional(),
   lng: longitudeInJapan.optional(),
+  hours: z
+    .array(z.object({ day: z.int().min(0).max(6), open: clockTime, close: clockTime }))
+    .max(21, 'too_long')
+    .optional(),
+  photoUrls: z.array(photoUrl).max(MOST_SHOP_PHOTOS, 'too_long').optional(),
 });
 
 export const shopEndpoints = {
@@ -46,6 +55,11 @@ export const shopEndpoints = {
     body: shopInput,
     response: shop,
     status: 201,
+  },
+  'PUT /shops/:id': {
+    summary: "For the owner: edit the shop's profile",
+    body: shopInput,
+    response: shop,
   },
   'GET /shops/:id': { summary: 'A shop', response: shop },
 } as const satisfies EndpointTable;

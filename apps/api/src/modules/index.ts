@@ -2,6 +2,7 @@ import type { Module } from '../platform/module';
 import { accountsModule } from './accounts/module';
 import { counterModule } from './counter/module';
 import { deletionModule } from './deletion/module';
+import { editingModule } from './editing/module';
 import { favouritesModule } from './favourites/module';
 import { impactModule } from './impact/module';
 import { limitsModule } from './limits/module';
@@ -32,6 +33,7 @@ export const modules: Module[] = [
   teamModule,
   listingsModule,
   reservationsModule,
+  editingModule,
   paymentsModule,
   counterModule,
   remindersModule,
