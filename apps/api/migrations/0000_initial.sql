@@ -9,15 +9,31 @@ CREATE TYPE "public"."reservation_status" AS ENUM('held', 'paid', 'collected', '
 CREATE TYPE "public"."member_role" AS ENUM('owner', 'staff');--> statement-breakpoint
 CREATE TYPE "public"."shop_status" AS ENUM('pending', 'active', 'suspended');--> statement-breakpoint
 CREATE TYPE "public"."shop_type" AS ENUM('restaurant', 'deli', 'bakery', 'confectioner', 'other');--> statement-breakpoint
+CREATE TABLE "sign_in_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"language" "language" NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
 	"display_name" text NOT NULL,
 	"password_hash" text,
+	"email_proved_at" timestamp (3) with time zone,
 	"language" "language" DEFAULT 'ja' NOT NULL,
 	"notify_enabled" boolean DEFAULT true NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "favourites" (
+	"user_id" uuid NOT NULL,
+	"shop_id" uuid NOT NULL,
+	"alerts_on" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "favourites_user_id_shop_id_pk" PRIMARY KEY("user_id","shop_id")
 );
 --> statement-breakpoint
 CREATE TABLE "allowances" (
@@ -47,6 +63,18 @@ CREATE TABLE "listings" (
 	CONSTRAINT "listings_price" CHECK ("listings"."rescue_price_yen" between 1 and "listings"."original_price_yen" - 1),
 	CONSTRAINT "listings_stock" CHECK ("listings"."quantity_left" between 0 and "listings"."quantity_total"),
 	CONSTRAINT "listings_window" CHECK ("listings"."pickup_end" > "listings"."pickup_start" and "listings"."pickup_end" - "listings"."pickup_start" <= interval '12 hours')
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"shop_id" uuid,
+	"listing_id" uuid,
+	"reservation_id" uuid,
+	"badge" text,
+	"is_pushed" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "payments" (
@@ -150,7 +178,10 @@ CREATE TABLE "installation" (
 	CONSTRAINT "installation_one_row" CHECK ("installation"."is_only_row")
 );
 --> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_reservation_id_reservations_id_fk" FOREIGN KEY ("reservation_id") REFERENCES "public"."reservations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -162,10 +193,14 @@ ALTER TABLE "reservations" ADD CONSTRAINT "reservations_user_id_users_id_fk" FOR
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shop_members" ADD CONSTRAINT "shop_members_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shop_members" ADD CONSTRAINT "shop_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sign_in_links_email_index" ON "sign_in_links" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "favourites_shop_id_index" ON "favourites" USING btree ("shop_id");--> statement-breakpoint
 CREATE INDEX "allowances_resets_at_index" ON "allowances" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "listings_shop_id_pickup_start_index" ON "listings" USING btree ("shop_id","pickup_start");--> statement-breakpoint
 CREATE INDEX "listings_on_sale_by_end" ON "listings" USING btree ("pickup_end") WHERE "listings"."status" in ('open', 'soldOut');--> statement-breakpoint
 CREATE INDEX "listings_on_sale_by_shop" ON "listings" USING btree ("shop_id") WHERE "listings"."status" in ('open', 'soldOut');--> statement-breakpoint
+CREATE INDEX "messages_user_id_created_at_index" ON "messages" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "messages_created_at_index" ON "messages" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "payments_reservation_id_index" ON "payments" USING btree ("reservation_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_one_open" ON "payments" USING btree ("reservation_id") WHERE "payments"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "photos_uploader_id_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint

@@ -40,6 +40,12 @@ export const signUpInput = z.object({
 });
 export const signInInput = z.object({ email, password: typedPassword.min(1, 'required') });
 export const linkRequestInput = z.object({ email, language });
+export const profileInput = z.object({
+  displayName: line(50).optional(),
+  language,
+  notifyEnabled: z.boolean().optional(),
+});
+export const passwordInput = z.object({ password: newPassword });
 
 export const accountEndpoints = {
   'POST /auth/sign-up': {
@@ -68,10 +74,22 @@ export const accountEndpoints = {
   },
   'POST /auth/sign-out': { summary: 'End this session' },
   'GET /me': { summary: 'The caller and their shops', response: me },
+  'PATCH /me': {
+    summary: "Change the caller's name, language or notification switch",
+    body: profileInput,
+    response: me,
+  },
+  'PUT /me/password': {
+    summary: 'Set a password, within 15 minutes of signing in, and end every other session',
+    body: passwordInput,
+  },
+  'DELETE /account': { summary: "Delete the caller's account and personal data" },
 } as const satisfies EndpointTable;
 
 export const accountErrors = {
   email_taken: [409, 'This e-mail address already has an account'],
   wrong_credentials: [401, 'The e-mail address or password is wrong'],
+  sign_in_again: [403, 'Sign in again first'],
+  still_shop_owner: [409, 'Hand your shop over before deleting your account'],
   link_invalid: [400, 'This link has expired or was already used'],
 } as const satisfies ErrorTable;

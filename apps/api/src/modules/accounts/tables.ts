@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@food-rescue/core/rules/languages';
-import { boolean, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { moment } from '../../db/columns';
 
 export const language = pgEnum('language', LANGUAGES);
@@ -9,8 +9,21 @@ export const users = pgTable('users', {
   email: text().notNull().unique(),
   displayName: text().notNull(),
   passwordHash: text(),
+  /** When a mailed link first proved the address. */
+  emailProvedAt: moment(),
   language: language().notNull().default('ja'),
   notifyEnabled: boolean().notNull().default(true),
   createdAt: moment().notNull(),
 });
 export type UserRow = typeof users.$inferSelect;
+
+export const signInLinks = pgTable(
+  'sign_in_links',
+  {
+    tokenHash: text().primaryKey(),
+    email: text().notNull(),
+    language: language().notNull(),
+    expiresAt: moment().notNull(),
+  },
+  (table) => [index().on(table.email)],
+);
