@@ -28,6 +28,14 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "handovers" (
+	"reservation_id" uuid PRIMARY KEY NOT NULL,
+	"shop_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"nonce" text,
+	"clerk_id" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "favourites" (
 	"user_id" uuid NOT NULL,
 	"shop_id" uuid NOT NULL,
@@ -178,6 +186,8 @@ CREATE TABLE "installation" (
 	CONSTRAINT "installation_one_row" CHECK ("installation"."is_only_row")
 );
 --> statement-breakpoint
+ALTER TABLE "handovers" ADD CONSTRAINT "handovers_reservation_id_reservations_id_fk" FOREIGN KEY ("reservation_id") REFERENCES "public"."reservations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handovers" ADD CONSTRAINT "handovers_clerk_id_users_id_fk" FOREIGN KEY ("clerk_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -194,6 +204,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "shop_members" ADD CONSTRAINT "shop_members_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shop_members" ADD CONSTRAINT "shop_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_in_links_email_index" ON "sign_in_links" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "handovers_shop_id_code_index" ON "handovers" USING btree ("shop_id","code");--> statement-breakpoint
+CREATE INDEX "handovers_clerk_id_index" ON "handovers" USING btree ("clerk_id");--> statement-breakpoint
 CREATE INDEX "favourites_shop_id_index" ON "favourites" USING btree ("shop_id");--> statement-breakpoint
 CREATE INDEX "allowances_resets_at_index" ON "allowances" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "listings_shop_id_pickup_start_index" ON "listings" USING btree ("shop_id","pickup_start");--> statement-breakpoint

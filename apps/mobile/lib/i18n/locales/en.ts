@@ -1,5 +1,6 @@
 import account from './en/account.json';
 import common from './en/common.json';
+import counter from './en/counter.json';
 import geo from './en/geo.json';
 import handover from './en/handover.json';
 import impact from './en/impact.json';
@@ -8,4 +9,4 @@ import rescuing from './en/rescuing.json';
 import reviews from './en/reviews.json';
 import shops from './en/shops.json';
 
-export default { common, rescuing, geo, handover, reviews, impact, shops, account, money };
+export default { common, rescuing, geo, handover, counter, reviews, impact, shops, account, money };
