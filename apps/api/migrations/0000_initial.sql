@@ -149,6 +149,43 @@ CREATE TABLE "reservations" (
 	CONSTRAINT "reservations_collected_at" CHECK (("reservations"."status" = 'collected') = ("reservations"."collected_at" is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "badge_changes" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "badge_changes_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"shop_id" uuid NOT NULL,
+	"badge" text NOT NULL,
+	"earned" boolean NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "review_months" (
+	"shop_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"review_count" integer NOT NULL,
+	"star_sum" integer NOT NULL,
+	CONSTRAINT "review_months_shop_id_month_pk" PRIMARY KEY("shop_id","month")
+);
+--> statement-breakpoint
+CREATE TABLE "review_tallies" (
+	"shop_id" uuid PRIMARY KEY NOT NULL,
+	"tally" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reservation_id" uuid NOT NULL,
+	"shop_id" uuid NOT NULL,
+	"user_id" uuid,
+	"item_name" text NOT NULL,
+	"stars" smallint NOT NULL,
+	"tags" text[] NOT NULL,
+	"comment" text,
+	"reported_at" timestamp (3) with time zone,
+	"hidden_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reviews_reservationId_unique" UNIQUE("reservation_id"),
+	CONSTRAINT "reviews_stars" CHECK ("reviews"."stars" between 1 and 5)
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -200,6 +237,12 @@ ALTER TABLE "reservation_moves" ADD CONSTRAINT "reservation_moves_actor_id_users
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "badge_changes" ADD CONSTRAINT "badge_changes_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_months" ADD CONSTRAINT "review_months_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_tallies" ADD CONSTRAINT "review_tallies_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_reservation_id_reservations_id_fk" FOREIGN KEY ("reservation_id") REFERENCES "public"."reservations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shop_members" ADD CONSTRAINT "shop_members_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shop_members" ADD CONSTRAINT "shop_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -225,6 +268,13 @@ CREATE INDEX "reservations_by_listing" ON "reservations" USING btree ("listing_i
 CREATE INDEX "reservations_holds_by_deadline" ON "reservations" USING btree ("hold_expires_at") WHERE "reservations"."status" = 'held';--> statement-breakpoint
 CREATE INDEX "reservations_open_by_user" ON "reservations" USING btree ("user_id") WHERE "reservations"."status" in ('held', 'paid');--> statement-breakpoint
 CREATE INDEX "reservations_history" ON "reservations" USING btree ("user_id","pickup_at","id") WHERE "reservations"."paid_at" is not null;--> statement-breakpoint
+CREATE INDEX "badge_changes_shop_id_badge_id_index" ON "badge_changes" USING btree ("shop_id","badge","id");--> statement-breakpoint
+CREATE INDEX "reviews_by_shop" ON "reviews" USING btree ("shop_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_by_user" ON "reviews" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "reviews_tagged_highquality" ON "reviews" USING btree ("shop_id","created_at","id") WHERE 'highQuality' = any("reviews"."tags");--> statement-breakpoint
+CREATE INDEX "reviews_tagged_goodportion" ON "reviews" USING btree ("shop_id","created_at","id") WHERE 'goodPortion' = any("reviews"."tags");--> statement-breakpoint
+CREATE INDEX "reviews_tagged_kindservice" ON "reviews" USING btree ("shop_id","created_at","id") WHERE 'kindService' = any("reviews"."tags");--> statement-breakpoint
+CREATE INDEX "reviews_tagged_smoothpickup" ON "reviews" USING btree ("shop_id","created_at","id") WHERE 'smoothPickup' = any("reviews"."tags");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_renewed_at_index" ON "sessions" USING btree ("renewed_at");--> statement-breakpoint
 CREATE INDEX "shop_members_user_id_index" ON "shop_members" USING btree ("user_id");
