@@ -4,14 +4,11 @@ import CounterEffects from '@/components/counter/CounterEffects';
 import TicketEffects from '@/components/ticket/TicketEffects';
 import { prepareOfflineStart } from '@/lib/device/offline-start';
 import { useLiveConnection } from '@/lib/queries/live';
-import { useUpcomingReservations } from '@/lib/queries/reservations';
 
 /** What runs for as long as someone is signed in, whichever screen is open. */
 export default function SignedInEffects({ token }: { token: string }): ReactElement {
   useEffect(prepareOfflineStart, []);
   useLiveConnection(token);
-  // Keeps every upcoming ticket on the phone, also those bought on another device.
-  useUpcomingReservations();
   return (
     <>
       <TicketEffects />

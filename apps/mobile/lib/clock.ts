@@ -24,9 +24,14 @@ export function noteServerTime(serverTime: string, sentAt: number): void {
   void AsyncStorage.setItem(STORAGE_KEY, String(least));
 }
 
+/** What the server's clock read when the phone's read `phoneMs`. */
+export function onServerClock(phoneMs: number): number {
+  return phoneMs + useOffset.getState();
+}
+
 /** The server's time in epoch milliseconds, whatever the phone's clock says. */
 export function serverNow(): number {
-  return Date.now() + useOffset.getState();
+  return onServerClock(Date.now());
 }
 
 /** `serverNow()`, read again at each whole `everyMs` and whenever the offset is corrected. */
