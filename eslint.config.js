@@ -31,6 +31,7 @@ export default [
   },
   ...expo,
   {
+    settings: { 'import/ignore': ['node_modules'] },
     // The compiler and the bundlers check imports, and know the platform suffixes.
     rules: Object.fromEntries(
       [
@@ -58,7 +59,9 @@ export default [
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,
-    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
   },
   { files: ['packages/core/**/*.ts'], ignores: TESTS, rules: forbid(theApp, theApi, inputOutput) },
   {
@@ -76,6 +79,8 @@ export default [
     ignores: TESTS,
     rules: forbid(theApi, { ...directCalls, importNames: ['call', 'default'] }),
   },
+  // Jest's mock factories cannot use imports.
+  { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   // Playwright's fixtures call a function named `use`, which is no hook.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ];

@@ -9,7 +9,6 @@ declare module 'i18next' {
   }
 }
 
-// eslint-disable-next-line import/no-named-as-default-member -- these are the instance's methods
 void i18next.use(initReactI18next).init({
   resources: { en: { translation: en }, ja: { translation: ja } },
   lng: 'en',
