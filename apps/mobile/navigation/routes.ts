@@ -5,7 +5,6 @@ import { accountArea, type AccountParams } from './areas/account';
 import { geoArea, type GeoParams } from './areas/geo';
 import { handoverArea, type HandoverParams } from './areas/handover';
 import { impactArea, type ImpactParams } from './areas/impact';
-import { moneyArea, type MoneyParams } from './areas/money';
 import { rescuingArea, type RescuingParams } from './areas/rescuing';
 import { reviewsArea, type ReviewsParams } from './areas/reviews';
 import { shopsArea, type ShopsParams } from './areas/shops';
@@ -28,7 +27,6 @@ type AreaParams = AccountParams &
   GeoParams &
   HandoverParams &
   ImpactParams &
-  MoneyParams &
   RescuingParams &
   ReviewsParams &
   ShopsParams;
@@ -38,7 +36,6 @@ export const screens: Area<AreaParams> = {
   ...geoArea,
   ...handoverArea,
   ...impactArea,
-  ...moneyArea,
   ...rescuingArea,
   ...reviewsArea,
   ...shopsArea,

@@ -5,10 +5,8 @@ import {
   useQueryClient,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
 import { call } from '@/lib/api/client';
-import { isWorthRetrying } from '@/lib/api/errors';
+import { useIdempotencyKey } from '@/lib/api/idempotency';
 import { keys } from './keys';
 import { paged, uniqueItems, type PagedQuery } from './paging';
 import { keepReservation } from './reservations';
@@ -22,22 +20,13 @@ interface Order {
 /** Holds food. Until the server has answered an order, sending it again holds no more. */
 export function useReserve(): UseMutationResult<Reservation, Error, Order> {
   const client = useQueryClient();
-  const unanswered = useRef<{ order: string; key: string }>(undefined);
+  const idempotency = useIdempotencyKey();
   return useMutation({
-    mutationFn: (body: Order) => {
-      const order = JSON.stringify(body);
-      if (unanswered.current?.order !== order) unanswered.current = { order, key: randomUUID() };
-      return call('POST /reservations', {
-        body,
-        headers: { 'idempotency-key': unanswered.current.key },
-      });
-    },
-    onSuccess: async (reservation) => {
-      await keepReservation(client, reservation);
-      unanswered.current = undefined;
-    },
-    onError: (error, { listingId }) => {
-      if (!isWorthRetrying(error)) unanswered.current = undefined;
+    mutationFn: (body: Order) =>
+      call('POST /reservations', { body, headers: idempotency.headersFor(body) }),
+    onSuccess: (reservation) => keepReservation(client, reservation),
+    onSettled: (_held, error) => idempotency.ended(error),
+    onError: (_error, { listingId }) => {
       void client.invalidateQueries({ queryKey: keys.listing(listingId) });
       void client.invalidateQueries({ queryKey: keys.listings });
     },
