@@ -206,6 +206,8 @@ CREATE TABLE "shops" (
 	"type" "shop_type" NOT NULL,
 	"address" text NOT NULL,
 	"phone" text NOT NULL,
+	"seller_name" text DEFAULT '' NOT NULL,
+	"representative" text DEFAULT '' NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
 	"hours" jsonb DEFAULT '[]'::jsonb NOT NULL,

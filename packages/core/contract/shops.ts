@@ -3,7 +3,7 @@ import { MOST_SHOP_PHOTOS } from '../rules/photos';
 import { BADGES } from '../rules/ratings';
 import { SHOP_STATUSES, SHOP_TYPES } from '../rules/shops';
 import type { EndpointTable, ErrorTable } from './endpoint';
-import { id, isoTime, latitudeInJapan, line, longitudeInJapan } from './fields';
+import { id, isoTime, latitudeInJapan, line, longitudeInJapan, text } from './fields';
 import { photoUrl } from './photos';
 
 export const shopSummary = z.object({
@@ -26,6 +26,9 @@ export type Opening = z.output<typeof opening>;
 
 export const shop = shopSummary.extend({
   phone: z.string(),
+  /** The legal seller and its representative, where the shop has stated them. */
+  sellerName: z.string().optional(),
+  representative: z.string().optional(),
   hours: z.array(opening),
   photoUrls: z.array(z.string()),
   status: z.enum(SHOP_STATUSES),
@@ -40,6 +43,8 @@ export const shopInput = z.object({
   type: z.enum(SHOP_TYPES),
   address: line(200),
   phone: line(30),
+  sellerName: text(120).optional(),
+  representative: text(80).optional(),
   lat: latitudeInJapan.optional(),
   lng: longitudeInJapan.optional(),
   hours: z

@@ -26,6 +26,8 @@ export const shops = pgTable('shops', {
   type: shopType().notNull(),
   address: text().notNull(),
   phone: text().notNull(),
+  sellerName: text().notNull().default(''),
+  representative: text().notNull().default(''),
   lat: doublePrecision().notNull(),
   lng: doublePrecision().notNull(),
   hours: jsonb().$type<Opening[]>().notNull().default([]),

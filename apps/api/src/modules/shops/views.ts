@@ -17,7 +17,16 @@ export function toShopSummary(row: ShopRow): ShopSummary {
 }
 
 export function toShop(row: ShopRow): Shop {
-  const { phone, hours, photoUrls, status } = row;
+  const { phone, sellerName, representative, hours, photoUrls, status } = row;
   const createdAt = row.createdAt.toISOString();
-  return { ...toShopSummary(row), phone, hours, photoUrls, status, createdAt };
+  return {
+    ...toShopSummary(row),
+    phone,
+    sellerName,
+    representative,
+    hours,
+    photoUrls,
+    status,
+    createdAt,
+  };
 }
