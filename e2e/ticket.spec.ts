@@ -1,4 +1,7 @@
 import { MINUTE_MS } from '@food-rescue/core/rules/japan-time';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { givenListing, givenPaid, givenShop, givenUser } from '../apps/api/src/testing/given';
 import { cancelReservation, lockReservation } from '../apps/api/src/modules/reservations/moves';
 import { offlineReady, savedOnPhone } from './support/phone';
@@ -112,4 +115,31 @@ test("offline it says when it was checked, and back online it shows the shop's c
   await expect(qr(page)).toHaveCount(0);
   await expectAccessible(page);
   await screenshot(page, 'ticket-shop-cancelled');
+});
+
+test('the rendered QR still decodes at half size, tilted, blurred and dimmed', async ({
+  server,
+  open,
+}) => {
+  const decoder = createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm');
+  prepareZXingModule({ overrides: { wasmBinary: readFileSync(decoder) } });
+  const { user, ticket, path } = await givenTicket(server);
+  const page = await open(path, { user, viewport: SMALL });
+  await expect(qr(page)).toBeVisible();
+
+  for (const harm of [
+    { transform: 'scale(0.5)', filter: '' },
+    { transform: 'perspective(600px) rotateY(25deg) rotate(12deg)', filter: '' },
+    { transform: '', filter: 'blur(1.2px)' },
+    { transform: '', filter: 'brightness(0.3)' },
+  ]) {
+    await page
+      .getByTestId('ticket')
+      .evaluate((card, style) => void Object.assign(card.style, style), harm);
+    const found = await readBarcodes(await page.screenshot(), { formats: ['QRCode'] });
+    expect(
+      found.map(({ text }) => text),
+      JSON.stringify(harm),
+    ).toEqual([`FR1:${ticket.code}:${ticket.secret}`]);
+  }
 });

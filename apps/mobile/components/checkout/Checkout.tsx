@@ -12,7 +12,7 @@ import { useNow } from '@/lib/clock';
 import { keys } from '@/lib/queries/keys';
 import { useIsOnline } from '@/lib/queries/online';
 import { keepReservation } from '@/lib/queries/reservations';
-import { useLetGoOfHold } from '@/lib/queries/reserving';
+import { useCancelReservation } from '@/lib/queries/reserving';
 import { confirm } from '@/stores/feedback';
 import FinalConfirmation from './FinalConfirmation';
 import HoldCountdown from './HoldCountdown';
@@ -25,7 +25,7 @@ export default function Checkout({ reservation }: { reservation: Reservation }):
   const online = useIsOnline();
   const now = useNow();
   const { id } = reservation;
-  const letGo = useLetGoOfHold(id);
+  const letGo = useCancelReservation(id);
   const leftMs = epochMs(reservation.holdExpiresAt) - now;
 
   // Past the deadline only the server can say whether a last-moment payment got in.

@@ -9,7 +9,7 @@ import { ApiError } from '@/lib/api/errors';
 import { useNow } from '@/lib/clock';
 import { describeError } from '@/lib/i18n/errors';
 import { formatMoment, formatYen } from '@/lib/i18n/format';
-import { useCancelTicket } from '@/lib/queries/tickets';
+import { useCancelReservation } from '@/lib/queries/reserving';
 import { confirm, toast } from '@/stores/feedback';
 
 function explain(error: unknown): void {
@@ -20,7 +20,7 @@ export default function CancelTicket({ ticket }: { ticket: Reservation }): React
   const { t } = useTranslation();
   const now = useNow();
   const inTime = isInTimeToCancel(ticket.pickupAt, now);
-  const cancel = useCancelTicket();
+  const cancel = useCancelReservation(ticket.id);
 
   async function ask(): Promise<void> {
     if (!inTime) return explain(new ApiError('too_late_to_cancel'));
@@ -31,7 +31,7 @@ export default function CancelTicket({ ticket }: { ticket: Reservation }): React
       cancelLabel: t('handover.cancel.no'),
       destructive: true,
     });
-    if (agreed) cancel.mutate(ticket.id, { onError: explain });
+    if (agreed) cancel.mutate(undefined, { onError: explain });
   }
 
   const deadline = formatMoment(cancelDeadline(ticket.pickupAt), now);

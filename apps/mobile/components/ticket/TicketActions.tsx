@@ -1,4 +1,5 @@
 import type { Reservation } from '@food-rescue/core/contract/reservations';
+import { timeOnPickupDay } from '@food-rescue/core/rules/slots';
 import { useNavigation } from '@react-navigation/native';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
@@ -7,12 +8,11 @@ import RescueSavings from '@/components/impact/RescueSavings';
 import ReviewPrompt from '@/components/reviews/ReviewPrompt';
 import Button from '@/components/shared/Button';
 import Card from '@/components/shared/Card';
-import FactRow from '@/components/shared/FactRow';
 import LinkRow from '@/components/shared/LinkRow';
+import Row from '@/components/shared/Row';
 import { openDirections } from '@/lib/device/directions';
 import { shareText } from '@/lib/device/share-text';
 import { formatDate } from '@/lib/i18n/format';
-import { timeOnPickupDay } from '@food-rescue/core/rules/slots';
 import { toast } from '@/stores/feedback';
 import CancelTicket from './CancelTicket';
 
@@ -75,9 +75,11 @@ export default function TicketActions({ ticket }: { ticket: Reservation }): Reac
             onPress={sendCode}
           />
         )}
-        <FactRow
+        <Row
+          icon="info-outline"
+          tone="crust"
           label={t('common.allergens')}
-          value={item.allergens || t('common.allergensNotStated')}
+          hint={item.allergens || t('common.allergensNotStated')}
         />
       </Card>
     </>

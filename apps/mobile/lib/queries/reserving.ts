@@ -33,7 +33,7 @@ export function useReserve(): UseMutationResult<Reservation, Error, Order> {
   });
 }
 
-export function useLetGoOfHold(id: string): UseMutationResult<Reservation, Error, void> {
+export function useCancelReservation(id: string): UseMutationResult<Reservation, Error, void> {
   const client = useQueryClient();
   return useMutation({
     mutationFn: () => call('POST /reservations/:id/cancel', { params: { id } }),
