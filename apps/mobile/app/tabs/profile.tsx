@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import IdentityCard from '@/components/account/IdentityCard';
+import NameAndPassword from '@/components/account/NameAndPassword';
 import SettingsCard from '@/components/account/SettingsCard';
 import Card from '@/components/shared/Card';
 import LinkRow from '@/components/shared/LinkRow';
@@ -38,7 +38,7 @@ export default function ProfileScreen(): ReactElement {
 
   return (
     <Screen title={t('common.tabs.Profile')} onRefresh={query.refetch}>
-      <QueryView query={query}>{(me) => <IdentityCard me={me} />}</QueryView>
+      <QueryView query={query}>{(me) => <NameAndPassword me={me} />}</QueryView>
       <Card className="px-4 py-1">
         <LinkRow
           icon="eco"

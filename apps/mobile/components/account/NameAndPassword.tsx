@@ -10,7 +10,7 @@ import Text from '@/components/shared/Text';
 import { setPassword, useChangeProfile } from '@/lib/queries/profile';
 import EditSheet from './EditSheet';
 
-export default function IdentityCard({ me }: { me: Me }): ReactElement {
+export default function NameAndPassword({ me }: { me: Me }): ReactElement {
   const { t } = useTranslation();
   const [editing, setEditing] = useState<'name' | 'password' | null>(null);
   const change = useChangeProfile();
