@@ -14,14 +14,15 @@ import type { Tx } from '../../db/store';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
 import { users } from '../accounts/tables';
+import { sendMessage } from '../messages/service';
 import { lockReservation, markReviewed } from '../reservations/moves';
 import { ownedBy } from '../reservations/service';
-import { roleIn } from '../shops/members';
+import { memberIdsOf, roleIn } from '../shops/members';
 import { setShopRating } from '../shops/service';
 import { badgeChanges, reviewMonths, reviewTallies, reviews, type ReviewRow } from './tables';
 import { toReview } from './views';
 
-async function countReview(tx: Tx, review: ReviewRow): Promise<PostedReview['effect']> {
+async function countReview(ctx: Context, tx: Tx, review: ReviewRow): Promise<PostedReview['effect']> {
   const { shopId, stars, createdAt } = review;
   // The update changes nothing but takes the row's lock, so a shop's reviews count one at a time.
   const { tally: before } = only(
@@ -52,6 +53,8 @@ async function countReview(tx: Tx, review: ReviewRow): Promise<PostedReview['eff
     const earned = badges.includes(badge);
     if (earned === held.includes(badge)) continue;
     await tx.insert(badgeChanges).values({ shopId, badge, earned, at: createdAt });
+const kind = earned ? 'badgeEarned' : 'badgeLapsed';
+await sendMessage(ctx, tx, await memberIdsOf(tx, shopId), { kind, shopId, badge });
   }
   return {
     ratingAvg: ratingTenths / 10,
@@ -94,7 +97,7 @@ export function postReview(
     const author = only(
       await tx.select({ name: users.displayName }).from(users).where(eq(users.id, userId)),
     );
-    const effect = await countReview(tx, review);
+    const effect = await countReview(ctx, tx, review);
     return { ...toReview(review, author.name), reservationId, userId, effect };
   });
 }
