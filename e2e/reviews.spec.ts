@@ -11,7 +11,10 @@ async function givenFourReviews(server) {
   return { shop, user, rescue: await givenCollected(user, shop, listing) };
 }
 
-test('check 9: a fifth review updates the rating and earns the kind service badge', async ({ server, open }) => {
+test('check 9: a fifth review updates the rating and earns the kind service badge', async ({
+  server,
+  open,
+}) => {
   const { user, rescue } = await givenFourReviews(server);
   const page = await open(`/tickets/${rescue.id}/review`, { user });
   await page.getByRole('radio', { name: '5 of 5 stars' }).click();

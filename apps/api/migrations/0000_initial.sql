@@ -170,6 +170,11 @@ CREATE TABLE "review_months" (
 	CONSTRAINT "review_months_shop_id_month_pk" PRIMARY KEY("shop_id","month")
 );
 --> statement-breakpoint
+CREATE TABLE "review_reminders" (
+	"reservation_id" uuid PRIMARY KEY NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "review_tallies" (
 	"shop_id" uuid PRIMARY KEY NOT NULL,
 	"tally" jsonb NOT NULL
@@ -247,6 +252,7 @@ ALTER TABLE "reservations" ADD CONSTRAINT "reservations_shop_id_shops_id_fk" FOR
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "badge_changes" ADD CONSTRAINT "badge_changes_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_months" ADD CONSTRAINT "review_months_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_reminders" ADD CONSTRAINT "review_reminders_reservation_id_reservations_id_fk" FOREIGN KEY ("reservation_id") REFERENCES "public"."reservations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_tallies" ADD CONSTRAINT "review_tallies_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_reservation_id_reservations_id_fk" FOREIGN KEY ("reservation_id") REFERENCES "public"."reservations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -278,6 +284,7 @@ CREATE INDEX "reservations_holds_by_deadline" ON "reservations" USING btree ("ho
 CREATE INDEX "reservations_open_by_user" ON "reservations" USING btree ("user_id") WHERE "reservations"."status" in ('held', 'paid');--> statement-breakpoint
 CREATE INDEX "reservations_history" ON "reservations" USING btree ("user_id","pickup_at","id") WHERE "reservations"."paid_at" is not null;--> statement-breakpoint
 CREATE INDEX "badge_changes_shop_id_badge_id_index" ON "badge_changes" USING btree ("shop_id","badge","id");--> statement-breakpoint
+CREATE INDEX "review_reminders_due_at_index" ON "review_reminders" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "reviews_by_shop" ON "reviews" USING btree ("shop_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "reviews_by_user" ON "reviews" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reviews_tagged_highquality" ON "reviews" USING btree ("shop_id","created_at","id") WHERE 'highQuality' = any("reviews"."tags");--> statement-breakpoint

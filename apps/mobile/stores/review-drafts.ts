@@ -17,7 +17,9 @@ export function useReviewDraft(reservationId: string): ReviewDraft {
 }
 
 export function editReviewDraft(reservationId: string, change: Partial<ReviewDraft>): void {
-  useDrafts.setState((drafts) => ({ [reservationId]: { ...BLANK, ...drafts[reservationId], ...change } }));
+  useDrafts.setState((drafts) => ({
+    [reservationId]: { ...BLANK, ...drafts[reservationId], ...change },
+  }));
 }
 
 export function dropReviewDraft(reservationId: string): void {

@@ -23,23 +23,33 @@ export default function ShopDetailScreen({ route }: ScreenProps<'ShopDetail'>): 
   const reputation = useReputation(shopId).data;
   const refresh = useRefreshShop(shopId);
   return (
-    <Screen title={t('reviews.shopTitle')} headerRight={page.data && <FavouriteToggle shopId={shopId} shopName={page.data.shop.name} />} onRefresh={refresh}>
+    <Screen
+      title={t('reviews.shopTitle')}
+      headerRight={page.data && <FavouriteToggle shopId={shopId} shopName={page.data.shop.name} />}
+      onRefresh={refresh}
+    >
       <OutdatedNotice query={page} />
       <QueryView query={page}>
         {({ shop, listings }) => (
           <>
             <ShopPhotos urls={shop.photoUrls} />
             <View className="gap-1">
-              <Text variant="title" role="heading" aria-level={2}>{shop.name}</Text>
+              <Text variant="title" role="heading" aria-level={2}>
+                {shop.name}
+              </Text>
               <View className="flex-row items-center gap-2">
                 <Text>{t(`common.shopType.${shop.type}`)}</Text>
                 <ShopRating shop={{ ...shop, badges: [] }} />
               </View>
             </View>
             <EarnedBadges shop={shop} />
-            <Text variant="heading" role="heading" aria-level={2}>{t('reviews.available')}</Text>
+            <Text variant="heading" role="heading" aria-level={2}>
+              {t('reviews.available')}
+            </Text>
             {listings.length === 0 && <Text>{t('reviews.nothingListed')}</Text>}
-            {listings.map((listing) => <ListingRow key={listing.id} listing={listing} />)}
+            {listings.map((listing) => (
+              <ListingRow key={listing.id} listing={listing} />
+            ))}
             <ShopWhereAndWhen shop={shop} />
             {reputation && reputation.reviewCount > 0 && <StarSpread reputation={reputation} />}
             <ReviewFeed shopId={shopId} />

@@ -24,14 +24,24 @@ export default function ReputationScreen({ route }: ScreenProps<'Reputation'>): 
         {(reputation) => (
           <>
             <StarSpread reputation={reputation} />
-            <Card title={t('reviews.badges')}>
+            <Card className="gap-3" title={t('reviews.badges')}>
               <Text variant="caption">{`${t('reviews.rule')} ${t('reviews.lineHint')}`}</Text>
-              {reputation.badges.map((standing) => <BadgeProgress key={standing.badge} standing={standing} total={reputation.reviewCount} />)}
+              {reputation.badges.map((standing) => (
+                <BadgeProgress
+                  key={standing.badge}
+                  standing={standing}
+                  total={reputation.reviewCount}
+                />
+              ))}
             </Card>
             {reputation.months.length > 0 && (
-              <Card title={t('reviews.byMonth')}>
+              <Card className="gap-3" title={t('reviews.byMonth')}>
                 {reputation.months.map(({ month, ratingAvg, reviewCount }) => (
-                  <FactRow key={month} label={month.replace('-', '/')} value={`${t('reviews.stars', { stars: ratingAvg.toFixed(1) })} · ${t('reviews.total', { total: reviewCount })}`} />
+                  <FactRow
+                    key={month}
+                    label={month.replace('-', '/')}
+                    value={`${t('reviews.stars', { stars: ratingAvg.toFixed(1) })} · ${t('reviews.total', { total: reviewCount })}`}
+                  />
                 ))}
               </Card>
             )}

@@ -14,7 +14,12 @@ export default function BadgeChips({ chosen, onChoose }: Props): ReactElement {
   return (
     <>
       {BADGES.map((badge) => (
-        <Chip key={badge} label={t(`reviews.badge.${badge}`)} selected={badge === chosen} onPress={() => onChoose(badge === chosen ? undefined : badge)} />
+        <Chip
+          key={badge}
+          label={t(`reviews.badge.${badge}`)}
+          selected={badge === chosen}
+          onPress={() => onChoose(badge === chosen ? undefined : badge)}
+        />
       ))}
     </>
   );

@@ -29,13 +29,21 @@ export default function BadgeEvidence({ shopId, badge, onClose }: Props): ReactE
         {({ reviewCount }) => (
           <View className="items-center gap-2">
             <Emblem badge={badge} size={96} />
-            <Text variant="heading" className="text-center">{t('reviews.saidSo', { tagged: standing?.tagged, total: reviewCount })}</Text>
-            {standing?.since ? <Text variant="caption">{t('reviews.since', { date: japanDay(standing.since).replaceAll('-', '/') })}</Text> : null}
+            <Text variant="heading" className="text-center">
+              {t('reviews.saidSo', { tagged: standing?.tagged, total: reviewCount })}
+            </Text>
+            {standing?.since ? (
+              <Text variant="caption">
+                {t('reviews.since', { date: japanDay(standing.since).replaceAll('-', '/') })}
+              </Text>
+            ) : null}
           </View>
         )}
       </QueryView>
       <Text>{t('reviews.rule')}</Text>
-      {comments?.slice(0, COMMENTS_SHOWN).map((review) => <ReviewEntry key={review.id} review={review} />)}
+      {comments?.slice(0, COMMENTS_SHOWN).map((review) => (
+        <ReviewEntry key={review.id} review={review} />
+      ))}
     </Sheet>
   );
 }

@@ -19,13 +19,22 @@ export default function BadgeProgress({ standing, total }: Props): ReactElement 
   const held = needed === 0;
   return (
     <View className="flex-row items-center gap-3 border-t border-line pt-3">
-      <View className={held ? '' : 'opacity-40'}><Emblem badge={badge} size={44} /></View>
+      <View className={held ? '' : 'opacity-40'}>
+        <Emblem badge={badge} size={44} />
+      </View>
       <View className="flex-1 gap-1.5">
         <Text variant="label">{t(`reviews.badge.${badge}`)}</Text>
-        <ShareBar part={tagged} whole={total} color={held ? 'leaf' : 'outline'} markPercent={BADGE_PERCENT} />
+        <ShareBar
+          part={tagged}
+          whole={total}
+          color={held ? 'leaf' : 'outline'}
+          markPercent={BADGE_PERCENT}
+        />
         <Text variant="caption">{t('reviews.saidSo', { tagged, total })}</Text>
         <Text variant="tag" color={held ? 'leaf' : 'body'}>
-          {held ? t('reviews.toLose', { needed: reviewsToLose(tagged, total) }) : t('reviews.toEarn', { needed })}
+          {held
+            ? t('reviews.toLose', { needed: reviewsToLose(tagged, total) })
+            : t('reviews.toEarn', { needed })}
         </Text>
       </View>
     </View>

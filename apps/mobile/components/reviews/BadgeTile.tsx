@@ -26,7 +26,9 @@ export default function BadgeTile({ badge, checked, onPress }: Props): ReactElem
       className={`min-h-16 grow basis-[45%] flex-row items-center gap-2 rounded-control border-[1.5px] p-2.5 active:opacity-70 ${checked ? 'border-leaf bg-leaf-wash' : 'border-line bg-card'}`}
     >
       <Emblem badge={badge} size={36} />
-      <Text variant="label" className="flex-1">{label}</Text>
+      <Text variant="label" className="flex-1">
+        {label}
+      </Text>
       {checked && <Icon name="check-circle" size={18} color="leaf" />}
       {checked === undefined && <Icon name="chevron-right" size={18} color="muted" />}
     </Pressable>

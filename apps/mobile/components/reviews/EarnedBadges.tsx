@@ -10,8 +10,12 @@ export default function EarnedBadges({ shop }: { shop: ShopSummary }): ReactElem
   if (shop.badges.length === 0) return null;
   return (
     <View className="flex-row flex-wrap gap-2">
-      {shop.badges.map((badge) => <BadgeTile key={badge} badge={badge} onPress={() => setOpened(badge)} />)}
-      {opened && <BadgeEvidence shopId={shop.id} badge={opened} onClose={() => setOpened(undefined)} />}
+      {shop.badges.map((badge) => (
+        <BadgeTile key={badge} badge={badge} onPress={() => setOpened(badge)} />
+      ))}
+      {opened && (
+        <BadgeEvidence shopId={shop.id} badge={opened} onClose={() => setOpened(undefined)} />
+      )}
     </View>
   );
 }

@@ -5,7 +5,9 @@ import { EMBLEM_BOX, emblemLayers, type EmblemProps } from './emblems';
 export default function Emblem({ badge, size }: EmblemProps): ReactElement {
   return (
     <svg aria-hidden width={size} height={size} viewBox={EMBLEM_BOX} style={{ flexShrink: 0 }}>
-      {emblemLayers(badge).map((layer) => <path key={layer.d} {...layer} />)}
+      {emblemLayers(badge).map((layer) => (
+        <path key={layer.d} {...layer} />
+      ))}
     </svg>
   );
 }

@@ -23,7 +23,11 @@ export default function ReviewEntry({ review, reportable = false }: Props): Reac
   const { id, author, stars, tags, comment, itemName, createdAt } = review;
 
   async function report(): Promise<void> {
-    const sure = await confirm({ title: t('reviews.reportAsk'), message: t('reviews.reportHint'), confirmLabel: t('reviews.reportYes') });
+    const sure = await confirm({
+      title: t('reviews.reportAsk'),
+      message: t('reviews.reportHint'),
+      confirmLabel: t('reviews.reportYes'),
+    });
     if (!sure) return;
     try {
       await call('POST /reviews/:id/report', { params: { id } });
@@ -36,20 +40,33 @@ export default function ReviewEntry({ review, reportable = false }: Props): Reac
   return (
     <View className="gap-1.5 border-t border-line pt-3">
       <View className="flex-row items-center gap-2">
-        <Text variant="label" numberOfLines={1} className="flex-1">{author ?? t('reviews.formerUser')}</Text>
+        <Text variant="label" numberOfLines={1} className="flex-1">
+          {author ?? t('reviews.formerUser')}
+        </Text>
         <View accessible role="img" aria-label={t('reviews.stars', { stars })} className="flex-row">
-          {STARS.map((star) => <Icon key={star} name="star" size={16} color={star <= stars ? 'star' : 'line'} />)}
+          {STARS.map((star) => (
+            <Icon key={star} name="star" size={16} color={star <= stars ? 'star' : 'line'} />
+          ))}
         </View>
       </View>
       <Text variant="caption">{`${itemName} · ${formatDay(createdAt, serverNow())}`}</Text>
       {comment !== null && (
         <View className="flex-row items-center">
           <Text className="flex-1">{comment}</Text>
-          {reportable && <IconButton icon="outlined-flag" color="muted" label={t('reviews.report')} onPress={() => void report()} />}
+          {reportable && (
+            <IconButton
+              icon="outlined-flag"
+              color="muted"
+              label={t('reviews.report')}
+              onPress={() => void report()}
+            />
+          )}
         </View>
       )}
       <View className="flex-row flex-wrap gap-x-3 gap-y-1">
-        {tags.map((tag) => <BadgeName key={tag} badge={tag} />)}
+        {tags.map((tag) => (
+          <BadgeName key={tag} badge={tag} />
+        ))}
       </View>
     </View>
   );

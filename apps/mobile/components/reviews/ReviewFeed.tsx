@@ -16,15 +16,28 @@ export default function ReviewFeed({ shopId }: { shopId: string }): ReactElement
   const [tag, setTag] = useState<Badge>();
   const query = useReviews(shopId, tag);
   return (
-    <Card title={t('reviews.reviews')}>
+    <Card className="gap-3" title={t('reviews.reviews')}>
       <View className="flex-row flex-wrap gap-x-2">
         <BadgeChips chosen={tag} onChoose={setTag} />
       </View>
       <QueryView query={query}>
-        {(reviews) => reviews.length === 0 ? <Text>{t('reviews.none')}</Text> : reviews.map((review) => <ReviewEntry key={review.id} review={review} reportable />)}
+        {(reviews) =>
+          reviews.length === 0 ? (
+            <Text>{t('reviews.none')}</Text>
+          ) : (
+            reviews.map((review) => <ReviewEntry key={review.id} review={review} reportable />)
+          )
+        }
       </QueryView>
       <ListEnd query={query} />
-      {query.hasMore && <Button variant="secondary" size="small" label={t('reviews.more')} onPress={query.loadMore} />}
+      {query.hasMore && (
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('reviews.more')}
+          onPress={query.loadMore}
+        />
+      )}
     </Card>
   );
 }

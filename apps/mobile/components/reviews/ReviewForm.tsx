@@ -34,7 +34,12 @@ export default function ReviewForm({ reservation }: { reservation: Reservation }
   const draft = useReviewDraft(id);
   const send = useSendReview(id, shop.id);
   const title = t('reviews.formTitle');
-  const seeShop = <Button label={t('reviews.seeShop')} onPress={() => navigation.navigate('ShopDetail', { shopId: shop.id })} />;
+  const seeShop = (
+    <Button
+      label={t('reviews.seeShop')}
+      onPress={() => navigation.navigate('ShopDetail', { shopId: shop.id })}
+    />
+  );
 
   if (send.data) {
     return (
@@ -57,14 +62,21 @@ export default function ReviewForm({ reservation }: { reservation: Reservation }
   const footer = (
     <>
       <ErrorNotice error={send.error} />
-      <Button label={t('reviews.send')} disabled={draft.stars === 0 || tooLong} busy={send.isPending} onPress={() => send.mutate(draft, { onSuccess: () => dropReviewDraft(id) })} />
+      <Button
+        label={t('reviews.send')}
+        disabled={draft.stars === 0 || tooLong}
+        busy={send.isPending}
+        onPress={() => send.mutate(draft, { onSuccess: () => dropReviewDraft(id) })}
+      />
     </>
   );
   return (
     <Screen title={title} footer={footer}>
-      <Card>
+      <Card className="gap-2">
         <View>
-          <Text variant="heading" className="text-center">{t('reviews.ask')}</Text>
+          <Text variant="heading" className="text-center">
+            {t('reviews.ask')}
+          </Text>
           <Text variant="caption" className="text-center">{`${item.name} · ${shop.name}`}</Text>
         </View>
         <StarPicker stars={draft.stars} onChange={(stars) => editReviewDraft(id, { stars })} />
@@ -74,10 +86,24 @@ export default function ReviewForm({ reservation }: { reservation: Reservation }
         {BADGES.map((badge) => {
           const checked = draft.tags.includes(badge);
           const tags = checked ? draft.tags.filter((tag) => tag !== badge) : [...draft.tags, badge];
-          return <BadgeTile key={badge} badge={badge} checked={checked} onPress={() => editReviewDraft(id, { tags })} />;
+          return (
+            <BadgeTile
+              key={badge}
+              badge={badge}
+              checked={checked}
+              onPress={() => editReviewDraft(id, { tags })}
+            />
+          );
         })}
       </View>
-      <Field multiline label={t('reviews.comment')} value={draft.comment} onChangeText={(comment) => editReviewDraft(id, { comment })} hint={`${counter.length} / ${counter.most}`} error={tooLong ? t('reviews.tooLong', counter) : undefined} />
+      <Field
+        multiline
+        label={t('reviews.comment')}
+        value={draft.comment}
+        onChangeText={(comment) => editReviewDraft(id, { comment })}
+        hint={`${counter.length} / ${counter.most}`}
+        error={tooLong ? t('reviews.tooLong', counter) : undefined}
+      />
       <Text variant="caption">{t('reviews.shownAs')}</Text>
     </Screen>
   );

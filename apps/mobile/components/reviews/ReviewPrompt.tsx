@@ -29,8 +29,20 @@ export default function ReviewPrompt({ reservation, compact }: Props): ReactElem
       <Text variant="caption" className="flex-1">
         {days === 1 ? t('reviews.lastDay') : t('reviews.daysLeft', { days })}
       </Text>
-      <Button size="small" variant={compact ? 'secondary' : 'primary'} icon="star" label={t('reviews.review')} onPress={() => navigation.navigate('Review', { reservationId: id })} />
+      <Button
+        size="small"
+        variant={compact ? 'secondary' : 'primary'}
+        icon="star"
+        label={t('reviews.review')}
+        onPress={() => navigation.navigate('Review', { reservationId: id })}
+      />
     </View>
   );
-  return compact ? offer : <Card title={t('reviews.ask')}>{offer}</Card>;
+  return compact ? (
+    offer
+  ) : (
+    <Card className="gap-3" title={t('reviews.ask')}>
+      {offer}
+    </Card>
+  );
 }

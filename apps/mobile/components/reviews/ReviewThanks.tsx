@@ -32,7 +32,7 @@ export default function ReviewThanks({ shopName, effect }: Props): ReactElement 
           {celebrating ? t('reviews.earnedIt', { shop: shopName }) : t('reviews.thanks')}
         </Text>
       </View>
-      <Card title={shopName}>
+      <Card className="gap-3" title={shopName}>
         <ShopRating shop={{ ...effect, badges: [] }} />
       </Card>
     </View>

@@ -14,8 +14,13 @@ export default function ShareBar({ part, whole, color, markPercent }: Props): Re
   const percent = whole === 0 ? 0 : (100 * part) / whole;
   return (
     <View aria-hidden className="h-2 grow rounded-full bg-line">
-      <View className="h-2 rounded-full" style={{ width: `${percent}%`, backgroundColor: colors[color] }} />
-      {markPercent !== undefined && <View className="absolute -top-1 h-4 w-0.5 bg-ink" style={{ left: `${markPercent}%` }} />}
+      <View
+        className="h-2 rounded-full"
+        style={{ width: `${percent}%`, backgroundColor: colors[color] }}
+      />
+      {markPercent !== undefined && (
+        <View className="absolute -top-1 h-4 w-0.5 bg-ink" style={{ left: `${markPercent}%` }} />
+      )}
     </View>
   );
 }

@@ -17,12 +17,25 @@ export default function StarPicker({ stars, onChange }: Props): ReactElement {
     <View className="items-center gap-1">
       <View role="radiogroup" aria-label={t('reviews.ask')} className="flex-row">
         {STARS.map((star) => (
-          <Pressable key={star} role="radio" aria-label={t('reviews.stars', { stars: star })} aria-checked={star === stars} onPress={() => onChange(star)} className="p-1.5 active:opacity-60">
-            <Icon name={star <= stars ? 'star' : 'star-border'} size={44} color={star <= stars ? 'star' : 'outline'} />
+          <Pressable
+            key={star}
+            role="radio"
+            aria-label={t('reviews.stars', { stars: star })}
+            aria-checked={star === stars}
+            onPress={() => onChange(star)}
+            className="p-1.5 active:opacity-60"
+          >
+            <Icon
+              name={star <= stars ? 'star' : 'star-border'}
+              size={44}
+              color={star <= stars ? 'star' : 'outline'}
+            />
           </Pressable>
         ))}
       </View>
-      <Text variant="label" aria-live="polite" color={stars ? 'ink' : 'muted'}>{words[stars - 1] ?? t('reviews.tapStar')}</Text>
+      <Text variant="label" aria-live="polite" color={stars ? 'ink' : 'muted'}>
+        {words[stars - 1] ?? t('reviews.tapStar')}
+      </Text>
     </View>
   );
 }

@@ -15,18 +15,30 @@ export default function StarSpread({ reputation }: { reputation: Reputation }): 
   return (
     <Card className="flex-row items-center gap-5">
       <View className="items-center">
-        <Text variant="display">{reviewCount < REVIEWS_FOR_RATING ? t('reviews.new') : ratingAvg.toFixed(1)}</Text>
+        <Text variant="display">
+          {reviewCount < REVIEWS_FOR_RATING ? t('reviews.new') : ratingAvg.toFixed(1)}
+        </Text>
         <Text variant="caption">{t('reviews.total', { total: reviewCount })}</Text>
       </View>
       <View className="flex-1">
         {[...STARS].reverse().map((stars) => {
           const total = spread[stars - 1] ?? 0;
           return (
-            <View key={stars} accessible role="img" aria-label={`${t('reviews.stars', { stars })}, ${t('reviews.total', { total })}`} className="flex-row items-center gap-1">
-              <Text variant="caption" className="min-w-2.5">{stars}</Text>
+            <View
+              key={stars}
+              accessible
+              role="img"
+              aria-label={`${t('reviews.stars', { stars })}, ${t('reviews.total', { total })}`}
+              className="flex-row items-center gap-1"
+            >
+              <Text variant="caption" className="min-w-2.5">
+                {stars}
+              </Text>
               <Icon name="star" size={12} color="star" />
               <ShareBar part={total} whole={reviewCount} color="star" />
-              <Text variant="caption" className="min-w-7 text-right">{formatNumber(total)}</Text>
+              <Text variant="caption" className="min-w-7 text-right">
+                {formatNumber(total)}
+              </Text>
             </View>
           );
         })}

@@ -23,7 +23,10 @@ const DRAWINGS: Record<Badge, [fill: ColorName, path: string][]> = {
   kindService: [
     ['berry', 'M24 45C10 35 2 27 2 17A12 12 0 0 1 24 10 12 12 0 0 1 46 17C46 27 38 35 24 45Z'],
     ['white', 'M16 24H32A8 8 0 0 1 16 24Z'],
-    ['berry-tint', 'M13 18A3 3 0 1 0 19 18 3 3 0 1 0 13 18ZM29 18A3 3 0 1 0 35 18 3 3 0 1 0 29 18Z'],
+    [
+      'berry-tint',
+      'M13 18A3 3 0 1 0 19 18 3 3 0 1 0 13 18ZM29 18A3 3 0 1 0 35 18 3 3 0 1 0 29 18Z',
+    ],
   ],
   smoothPickup: [
     ['star', 'M14 3H34Q45 3 45 14V34Q45 45 34 45H14Q3 45 3 34V14Q3 3 14 3Z'],

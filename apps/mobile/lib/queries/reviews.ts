@@ -3,7 +3,14 @@ import type { Listing } from '@food-rescue/core/contract/listings';
 import type { PostedReview, Reputation, Review } from '@food-rescue/core/contract/reviews';
 import type { Shop } from '@food-rescue/core/contract/shops';
 import type { Badge } from '@food-rescue/core/rules/ratings';
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { call } from '@/lib/api/client';
 import { keys } from './keys';
 import { paged, uniqueItems, type PagedQuery } from './paging';
@@ -31,7 +38,8 @@ export function useReputation(id: string): UseQueryResult<Reputation> {
 export function useReviews(id: string, tag?: Badge): PagedQuery<Review> & { hasMore: boolean } {
   const result = useInfiniteQuery({
     queryKey: [...keys.shop(id), 'reviews', tag],
-    queryFn: ({ pageParam }) => call('GET /shops/:id/reviews', { params: { id }, query: { tag, cursor: pageParam } }),
+    queryFn: ({ pageParam }) =>
+      call('GET /shops/:id/reviews', { params: { id }, query: { tag, cursor: pageParam } }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
   });
@@ -53,7 +61,12 @@ export function useSendReview(
     mutationFn: (body) => call('POST /reservations/:id/review', { params: { id }, body }),
     // Also after a failure, since the review may have arrived and only its answer been lost.
     onSettled: () => {
-      for (const queryKey of [keys.reservation(id), keys.reservations, keys.shop(shopId), keys.listings]) {
+      for (const queryKey of [
+        keys.reservation(id),
+        keys.reservations,
+        keys.shop(shopId),
+        keys.listings,
+      ]) {
         void client.invalidateQueries({ queryKey });
       }
     },

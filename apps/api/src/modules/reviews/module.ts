@@ -1,6 +1,8 @@
+import { MINUTE_MS } from '@food-rescue/core/rules/japan-time';
 import type { Module } from '../../platform/module';
 import { getVisibleShop } from '../shops/service';
 import { reportComment } from './moderation';
+import { planReviewReminder, sendReviewReminders } from './reminder';
 import { anonymiseReviews, postReview } from './service';
 import { listReviews, reputationOf } from './views';
 
@@ -19,5 +21,9 @@ export const reviewsModule: Module = {
     });
     route('POST /reviews/:id/report', ({ params }) => reportComment(ctx, params.id));
   },
-  reactions: { accountDeleting: (_ctx, tx, { userId }) => anonymiseReviews(tx, userId) },
+  sweeps: [{ name: 'send review reminders', everyMs: MINUTE_MS, run: sendReviewReminders }],
+  reactions: {
+    reservationMoved: (_ctx, tx, { reservation }) => planReviewReminder(tx, reservation),
+    accountDeleting: (_ctx, tx, { userId }) => anonymiseReviews(tx, userId),
+  },
 };

@@ -36,6 +36,8 @@ test('2 of 5 earns a badge and 2 of 6 loses it', async () => {
   expect(await readShop()).toMatchObject({ reviewCount: 6, badges: [] });
   expect((await kindness()).since).toBeNull();
   expect((await list({ tag: 'kindService' })).items).toHaveLength(2);
+  const { items } = await shop.owner.call('GET /notifications');
+  expect(items.map(({ kind }) => kind).sort()).toEqual(['badgeEarned', 'badgeLapsed']);
 });
 
 test('only the rescuer reviews, after pickup, within 168 hours, and never their own shop', async () => {
@@ -84,4 +86,13 @@ test('an anonymised review still counts', async () => {
   await server.ctx.transaction((tx) => anonymiseReviews(tx, user.id));
   expect((await list()).items).toMatchObject([{ author: null, comment: null, stars: 5 }]);
   expect((await readShop()).reviewCount).toBe(1);
+});
+
+test('an unreviewed rescue gets one reminder, a day later', async () => {
+  const [reviewed, forgotten] = [await rescue(), await rescue()];
+  await post(reviewed);
+  await server.pass(DAY_MS);
+  await server.pass(60_000);
+  const { items } = await user.call('GET /notifications');
+  expect(items).toMatchObject([{ kind: 'reviewReminder', reservationId: forgotten.id }]);
 });

@@ -22,7 +22,11 @@ import { setShopRating } from '../shops/service';
 import { badgeChanges, reviewMonths, reviewTallies, reviews, type ReviewRow } from './tables';
 import { toReview } from './views';
 
-async function countReview(ctx: Context, tx: Tx, review: ReviewRow): Promise<PostedReview['effect']> {
+async function countReview(
+  ctx: Context,
+  tx: Tx,
+  review: ReviewRow,
+): Promise<PostedReview['effect']> {
   const { shopId, stars, createdAt } = review;
   // The update changes nothing but takes the row's lock, so a shop's reviews count one at a time.
   const { tally: before } = only(
@@ -53,8 +57,8 @@ async function countReview(ctx: Context, tx: Tx, review: ReviewRow): Promise<Pos
     const earned = badges.includes(badge);
     if (earned === held.includes(badge)) continue;
     await tx.insert(badgeChanges).values({ shopId, badge, earned, at: createdAt });
-const kind = earned ? 'badgeEarned' : 'badgeLapsed';
-await sendMessage(ctx, tx, await memberIdsOf(tx, shopId), { kind, shopId, badge });
+    const kind = earned ? 'badgeEarned' : 'badgeLapsed';
+    await sendMessage(ctx, tx, await memberIdsOf(tx, shopId), { kind, shopId, badge });
   }
   return {
     ratingAvg: ratingTenths / 10,

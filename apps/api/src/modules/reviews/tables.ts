@@ -90,3 +90,15 @@ export const badgeChanges = pgTable(
   },
   (table) => [index().on(table.shopId, table.badge, table.id)],
 );
+
+/** Rescues whose one reminder has yet to fall due. */
+export const reviewReminders = pgTable(
+  'review_reminders',
+  {
+    reservationId: uuid()
+      .primaryKey()
+      .references(() => reservations.id, { onDelete: 'cascade' }),
+    dueAt: moment().notNull(),
+  },
+  (table) => [index().on(table.dueAt)],
+);
