@@ -9,7 +9,7 @@ import Animated, {
 const SPRING = { duration: 500, dampingRatio: 0.55, reduceMotion: ReduceMotion.System };
 
 /** Presses its child onto the ticket like a rubber stamp. */
-export default function StampIn({ children }: { children: ReactNode }): ReactElement {
+export default function StampIn({ children }: { children?: ReactNode }): ReactElement {
   const lift = useSharedValue(1);
   useEffect(() => lift.set(withSpring(0, SPRING)), [lift]);
   const style = useAnimatedStyle(

@@ -8,7 +8,7 @@ import Text from '@/components/shared/Text';
 import { formatYen } from '@/lib/i18n/format';
 
 // Reanimated is heavy on web, and the code must not wait for it. Unfetched, the stamp stands still.
-const StampIn = lazy<ComponentType<{ children: ReactNode }>>(() =>
+const StampIn = lazy<ComponentType<{ children?: ReactNode }>>(() =>
   import('./StampIn').catch(() => ({ default: View })),
 );
 
