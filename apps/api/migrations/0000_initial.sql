@@ -89,6 +89,9 @@ CREATE TABLE "payments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"reservation_id" uuid NOT NULL,
 	"amount_yen" integer NOT NULL,
+	"idempotency_key" text,
+	"method_hash" text NOT NULL,
+	"decline_message" text,
 	"provider_ref" text,
 	"status" "payment_status" NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -100,6 +103,7 @@ CREATE TABLE "refunds" (
 	"payment_id" uuid NOT NULL,
 	"status" "refund_status" NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"queued_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "refunds_paymentId_unique" UNIQUE("payment_id")
 );
 --> statement-breakpoint
@@ -272,6 +276,7 @@ CREATE INDEX "messages_user_id_created_at_index" ON "messages" USING btree ("use
 CREATE INDEX "messages_created_at_index" ON "messages" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "payments_reservation_id_index" ON "payments" USING btree ("reservation_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_one_open" ON "payments" USING btree ("reservation_id") WHERE "payments"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "refunds_due" ON "refunds" USING btree ("queued_at") WHERE "refunds"."status" = 'due';--> statement-breakpoint
 CREATE INDEX "photos_uploader_id_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "pickup_reminders_due_at_index" ON "pickup_reminders" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "reservation_moves_reservation_id_index" ON "reservation_moves" USING btree ("reservation_id");--> statement-breakpoint

@@ -15,8 +15,6 @@ export const paymentEndpoints = {
 export const paymentErrors = {
   /** The message is the provider's. */
   payment_declined: [402, 'The card was declined'],
-  /** details: clientSecret */
-  payment_action_required: [402, 'The card issuer asks you to confirm this payment'],
   payment_replaced: [409, 'A later payment for this reservation took the place of this one'],
   payment_timeout: [504, 'The card provider did not answer; you will not be charged twice'],
   hold_expired: [409, 'The five-minute hold has ended; any charge is refunded'],

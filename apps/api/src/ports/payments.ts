@@ -6,7 +6,6 @@ export interface NoAnswer {
 export type ChargeState =
   | { kind: 'succeeded' }
   | { kind: 'declined'; message: string }
-  | { kind: 'actionRequired'; clientSecret: string }
   /** Prepared, and not yet tried or still being tried. */
   | { kind: 'open' }
   | { kind: 'cancelled' };
@@ -26,7 +25,9 @@ export interface PaymentProvider {
     paymentId: string;
     amountYen: number;
   }): Promise<{ kind: 'prepared'; ref: string } | NoAnswer>;
+  /** Moves money at most once for a reference, however often it is called. */
   charge(ref: string, paymentMethod: string): Promise<ChargeState | NoAnswer>;
+  inspect(ref: string): Promise<ChargeState | NoAnswer>;
   /** Makes sure that no money moves later; answers `succeeded` when it is too late for that. */
   cancel(ref: string): Promise<ChargeState | NoAnswer>;
   refund(order: { refundId: string; ref: string }): Promise<RefundState | NoAnswer>;

@@ -1,8 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { DAY_MS, HOUR_MS, shifted } from '@food-rescue/core/rules/japan-time';
+import { and, eq, lte } from 'drizzle-orm';
 import { only } from '../../db/rows';
 import type { Tx } from '../../db/store';
 import type { Context } from '../../platform/context';
-import type { Job } from '../../platform/module';
+import type { Job, Sweep } from '../../platform/module';
 import { lockReservation, moveReservation } from '../reservations/moves';
 import { payments, refunds } from './tables';
 
@@ -33,10 +34,44 @@ export const refundJob: Job<{ refundId: string }> = {
 };
 
 export async function oweRefund(ctx: Context, tx: Tx, paymentId: string): Promise<void> {
+  const now = ctx.clock.now();
   const [refund] = await tx
     .insert(refunds)
-    .values({ paymentId, status: 'due', createdAt: ctx.clock.now() })
+    .values({ paymentId, status: 'due', createdAt: now, queuedAt: now })
     .onConflictDoNothing()
     .returning();
   if (refund) await ctx.jobs.enqueue(tx, refundJob, { refundId: refund.id });
+}
+
+/** The queue gives up on a job in the end; money that is owed is never given up on. */
+export const overdueRefundsSweep: Sweep = {
+  name: 'overdue refunds',
+  everyMs: HOUR_MS,
+  run: (ctx) =>
+    ctx.transaction(async (tx) => {
+      const now = ctx.clock.now();
+      const overdue = await tx
+        .update(refunds)
+        .set({ queuedAt: now })
+        .where(and(eq(refunds.status, 'due'), lte(refunds.queuedAt, shifted(now, -DAY_MS))))
+        .returning({ refundId: refunds.id });
+      for (const data of overdue) await ctx.jobs.enqueue(tx, refundJob, data);
+    }),
+};
+
+export interface DueRefund {
+  since: Date;
+  amountYen: number;
+  reservationId: string;
+  providerRef: string | null;
+}
+
+export function listDueRefunds(ctx: Context): Promise<DueRefund[]> {
+  const { amountYen, reservationId, providerRef } = payments;
+  return ctx.db
+    .select({ since: refunds.createdAt, amountYen, reservationId, providerRef })
+    .from(refunds)
+    .innerJoin(payments, eq(payments.id, refunds.paymentId))
+    .where(eq(refunds.status, 'due'))
+    .orderBy(refunds.createdAt);
 }

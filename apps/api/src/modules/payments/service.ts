@@ -1,90 +1,70 @@
 import type { Reservation } from '@food-rescue/core/contract/reservations';
-import { and, eq, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { only } from '../../db/rows';
+import type { Tx } from '../../db/store';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
-import type { ChargeState, NoAnswer } from '../../ports/payments';
+import { hashToken } from '../../platform/tokens';
 import { lockCurrent } from '../reservations/holds';
-import { markPaid } from '../reservations/moves';
 import { getOwnReservation, ownedBy } from '../reservations/service';
-import { oweRefund } from './refunds';
+import { charge } from './charge';
+import { abandon } from './outcomes';
 import { payments, type PaymentRow } from './tables';
 
-/** Records what the provider said. Money that no live hold waits for goes back. */
-async function settle(
+/** Room for every card in a wallet, but not for testing stolen ones. */
+export const MOST_PAYMENTS_PER_HOLD = 20;
+
+type Wish = Pick<PaymentRow, 'reservationId' | 'methodHash' | 'idempotencyKey'>;
+
+/** The payment that this request repeats, else the open one, else a new one; null without a hold. */
+async function currentPayment(
   ctx: Context,
-  payment: PaymentRow,
-  state: ChargeState | NoAnswer,
-): Promise<void> {
-  if (state.kind === 'noAnswer' || state.kind === 'open') throw new Refusal('payment_timeout');
-  if (state.kind === 'actionRequired') {
-    throw new Refusal('payment_action_required', { details: { clientSecret: state.clientSecret } });
-  }
-  await ctx.transaction(async (tx) => {
-    const reservation = await lockCurrent(ctx, tx, payment.reservationId);
-    const [changed] = await tx
-      .update(payments)
-      .set({ status: state.kind })
-      .where(and(eq(payments.id, payment.id), ne(payments.status, 'succeeded')))
-      .returning();
-    if (changed?.status !== 'succeeded') return;
-    if (reservation.status === 'held')
-      await markPaid(ctx, tx, reservation, changed.providerRef ?? '');
-    else await oweRefund(ctx, tx, payment.id);
-  });
+  tx: Tx,
+  userId: string,
+  wish: Wish,
+): Promise<PaymentRow | null> {
+  const { reservationId, idempotencyKey, methodHash } = wish;
+  const { status, amountYen } = ownedBy(userId, await lockCurrent(ctx, tx, reservationId));
+  if (status !== 'held') return null;
+  const tries = await tx.select().from(payments).where(eq(payments.reservationId, reservationId));
+  const repeated = tries.find((each) => idempotencyKey && each.idempotencyKey === idempotencyKey);
+  if (repeated && repeated.methodHash !== methodHash) throw new Refusal('idempotency_key_reused');
+  const known = repeated ?? tries.find((each) => each.status === 'open');
+  if (known) return known;
+  if (tries.length >= MOST_PAYMENTS_PER_HOLD) throw new Refusal('rate_limited');
+  const values = { ...wish, amountYen, status: 'open', createdAt: ctx.clock.now() } as const;
+  return only(await tx.insert(payments).values(values).returning());
 }
 
-export async function abandon(ctx: Context, payment: PaymentRow): Promise<void> {
-  const { providerRef } = payment;
-  await settle(
-    ctx,
-    payment,
-    providerRef ? await ctx.payments.cancel(providerRef) : { kind: 'cancelled' },
-  );
-}
-
+/**
+ * Requests with the same card share one payment; another card replaces it. A request opens at
+ * most one payment, so rivals cannot go on cancelling each other.
+ */
 export async function pay(
   ctx: Context,
   userId: string,
   reservationId: string,
   paymentMethod: string,
+  idempotencyKey: string | null = null,
 ): Promise<Reservation> {
-  for (;;) {
-    const next = await ctx.transaction(async (tx) => {
-      const { status, amountYen } = ownedBy(userId, await lockCurrent(ctx, tx, reservationId));
-      if (status !== 'held') return null;
-      const isOpen = and(eq(payments.reservationId, reservationId), eq(payments.status, 'open'));
-      const [earlier] = await tx.select().from(payments).where(isOpen);
-      if (earlier) return { payment: earlier, isNew: false };
-      const values = {
-        reservationId,
-        amountYen,
-        status: 'open',
-        createdAt: ctx.clock.now(),
-      } as const;
-      return { payment: only(await tx.insert(payments).values(values).returning()), isNew: true };
-    });
-    if (!next) break;
-    const { payment, isNew } = next;
-    if (!isNew) {
-      await abandon(ctx, payment);
-      continue;
-    }
-    const prepared = await ctx.payments.prepare({
-      paymentId: payment.id,
-      amountYen: payment.amountYen,
-    });
-    if (prepared.kind === 'noAnswer') throw new Refusal('payment_timeout');
-    await ctx.db
-      .update(payments)
-      .set({ providerRef: prepared.ref })
-      .where(eq(payments.id, payment.id));
-    const state = await ctx.payments.charge(prepared.ref, paymentMethod);
-    await settle(ctx, payment, state);
-    if (state.kind === 'declined')
-      throw new Refusal('payment_declined', { message: state.message });
+  const methodHash = hashToken(reservationId + paymentMethod);
+  const wish = { reservationId, methodHash, idempotencyKey };
+  const next = (): Promise<PaymentRow | null> =>
+    ctx.transaction((tx) => currentPayment(ctx, tx, userId, wish));
+
+  let payment = await next();
+  while (payment && payment.methodHash !== methodHash) {
+    await abandon(ctx, payment.id);
+    payment = await next();
   }
+  if (payment?.status === 'open') await charge(ctx, payment, paymentMethod);
+
   const reservation = await getOwnReservation(ctx, userId, reservationId);
-  if (reservation.paidAt === null) throw new Refusal('hold_expired');
-  return reservation;
+  if (reservation.paidAt !== null) return reservation;
+  if (!payment || reservation.status !== 'held') throw new Refusal('hold_expired');
+  const { declineMessage } = only(
+    await ctx.db.select().from(payments).where(eq(payments.id, payment.id)),
+  );
+  if (declineMessage === null) throw new Refusal('payment_replaced');
+  throw new Refusal('payment_declined', { message: declineMessage });
 }

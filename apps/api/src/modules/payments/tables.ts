@@ -20,6 +20,10 @@ export const payments = pgTable(
       .notNull()
       .references(() => reservations.id),
     amountYen: integer().notNull(),
+    idempotencyKey: text(),
+    /** Tells one payment method from another without keeping it. */
+    methodHash: text().notNull(),
+    declineMessage: text(),
     providerRef: text().unique(),
     status: paymentStatus().notNull(),
     createdAt: moment().notNull(),
@@ -33,12 +37,21 @@ export const payments = pgTable(
 );
 export type PaymentRow = typeof payments.$inferSelect;
 
-export const refunds = pgTable('refunds', {
-  id: uuid().primaryKey().defaultRandom(),
-  paymentId: uuid()
-    .notNull()
-    .unique()
-    .references(() => payments.id),
-  status: refundStatus().notNull(),
-  createdAt: moment().notNull(),
-});
+export const refunds = pgTable(
+  'refunds',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    paymentId: uuid()
+      .notNull()
+      .unique()
+      .references(() => payments.id),
+    status: refundStatus().notNull(),
+    createdAt: moment().notNull(),
+    queuedAt: moment().notNull(),
+  },
+  (table) => [
+    index('refunds_due')
+      .on(table.queuedAt)
+      .where(sql`${table.status} = 'due'`),
+  ],
+);
