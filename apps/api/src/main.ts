@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { addOperatorCommands } from './commands/operator';
-import { addMoneyCommands } from './commands/money';
+import { addCommentCommands } from './commands/comments';
 import { addServeCommand } from './commands/serve';
 import { StartError } from './platform/start-error';
 import { Refusal } from './platform/refusal';
@@ -11,7 +11,7 @@ const program = new Command('food-rescue').description(
 );
 addServeCommand(program);
 addOperatorCommands(program);
-addMoneyCommands(program);
+addCommentCommands(program);
 
 try {
   await program.parseAsync();
