@@ -39,18 +39,15 @@ export default function Dashboard({ shopId }: { shopId: string }): ReactElement 
         variant="secondary"
         onPress={() => navigate('ListingEditor', { shopId })}
       />
-      <QueryView query={orders}>{(items) => <OrderSlots shopId={shopId} orders={items} />}</QueryView>
+      <QueryView query={orders}>
+        {(items) => <OrderSlots shopId={shopId} orders={items} />}
+      </QueryView>
       <ShopListings shopId={shopId} />
       <Card>
         <LinkRow
           icon="star"
           label={t('counter.reputation')}
           onPress={() => navigate('Reputation', { shopId })}
-        />
-        <LinkRow
-          icon="eco"
-          label={t('counter.report')}
-          onPress={() => navigate('ShopReport', { shopId })}
         />
         <LinkRow
           icon="storefront"

@@ -50,7 +50,7 @@ export default function Keypad({ onCode }: { onCode: (code: string) => void }): 
                   {key === 'erase' ? <Icon name="backspace" /> : <Text variant="title">{key}</Text>}
                 </Pressable>
               ) : (
-                <View key={key} className="flex-1" />
+                <View key={key} className="flex-1 border border-transparent" />
               ),
             )}
           </View>

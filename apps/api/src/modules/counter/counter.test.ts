@@ -98,6 +98,8 @@ test('staff cancel with a reason and a refund', async () => {
   expect((await cancel()).status).toBe(204);
   expect(await settled()).toMatchObject({ status: 'refunded', cancelReason: 'Dropped the tray' });
   expect((await verify()).error.code).toBe('ticket_cancelled');
+  const { items } = await user.call('GET /notifications');
+  expect(items.filter(({ kind }) => kind === 'shopCancelled')).toHaveLength(1);
 });
 
 test('two scans, a cancellation and a no-show at once have one winner', async () => {

@@ -1,4 +1,5 @@
 import type { Module } from '../../platform/module';
+import { sendMessage } from '../messages/service';
 import { cancelOrder, listOrders, markNoShow } from './orders';
 import { verifyCode } from './verify';
 
@@ -16,5 +17,13 @@ export const counterModule: Module = {
     route('POST /shops/:id/orders/:orderId/cancel', ({ userId, params: { id, orderId }, body }) =>
       cancelOrder(ctx, { shopId: id, orderId, clerkId: userId }, body.reason),
     );
+  },
+  reactions: {
+    async reservationMoved(ctx, tx, { reservation, from }) {
+      const { id: reservationId, userId, shopId, listingId, cancelledBy } = reservation;
+      if (from !== 'paid' || cancelledBy !== 'shop' || !userId) return;
+      const about = { shopId, listingId, reservationId };
+      await sendMessage(ctx, tx, [userId], { kind: 'shopCancelled', ...about });
+    },
   },
 };
