@@ -9,6 +9,7 @@ import ShopPhotos from '@/components/reviews/ShopPhotos';
 import ShopRating from '@/components/reviews/ShopRating';
 import ShopWhereAndWhen from '@/components/reviews/ShopWhereAndWhen';
 import StarSpread from '@/components/reviews/StarSpread';
+import Button from '@/components/shared/Button';
 import OutdatedNotice from '@/components/shared/OutdatedNotice';
 import QueryView from '@/components/shared/QueryView';
 import Screen from '@/components/shared/Screen';
@@ -16,7 +17,10 @@ import Text from '@/components/shared/Text';
 import { useRefreshShop, useReputation, useShopPage } from '@/lib/queries/reviews';
 import type { ScreenProps } from '@/navigation/routes';
 
-export default function ShopDetailScreen({ route }: ScreenProps<'ShopDetail'>): ReactElement {
+export default function ShopDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'ShopDetail'>): ReactElement {
   const { t } = useTranslation();
   const { shopId } = route.params;
   const page = useShopPage(shopId);
@@ -51,6 +55,12 @@ export default function ShopDetailScreen({ route }: ScreenProps<'ShopDetail'>): 
               <ListingRow key={listing.id} listing={listing} />
             ))}
             <ShopWhereAndWhen shop={shop} />
+            <Button
+              variant="quiet"
+              size="small"
+              label={t('reviews.seller')}
+              onPress={() => navigation.navigate('Seller', { shopId })}
+            />
             {reputation && reputation.reviewCount > 0 && <StarSpread reputation={reputation} />}
             <ReviewFeed shopId={shopId} />
           </>

@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import Icon from '@/components/shared/Icon';
 import IconButton from '@/components/shared/IconButton';
 import Text from '@/components/shared/Text';
-import { call } from '@/lib/api/client';
 import { serverNow } from '@/lib/clock';
 import { describeError } from '@/lib/i18n/errors';
 import { formatDay } from '@/lib/i18n/format';
+import { reportReview } from '@/lib/queries/reviews';
 import { confirm, toast } from '@/stores/feedback';
 import BadgeName from './BadgeName';
 
@@ -30,7 +30,7 @@ export default function ReviewEntry({ review, reportable = false }: Props): Reac
     });
     if (!sure) return;
     try {
-      await call('POST /reviews/:id/report', { params: { id } });
+      await reportReview(id);
       toast(t('reviews.reported'));
     } catch (error) {
       toast(describeError(error), { tone: 'error' });

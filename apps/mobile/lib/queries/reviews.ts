@@ -72,3 +72,7 @@ export function useSendReview(
     },
   });
 }
+
+export async function reportReview(id: string): Promise<void> {
+  await call('POST /reviews/:id/report', { params: { id } });
+}
