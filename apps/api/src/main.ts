@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { addOperatorCommands } from './commands/operator';
 import { addCommentCommands } from './commands/comments';
+import { addMoneyCommands } from './commands/money';
 import { addServeCommand } from './commands/serve';
 import { StartError } from './platform/start-error';
 import { Refusal } from './platform/refusal';
@@ -12,6 +13,7 @@ const program = new Command('food-rescue').description(
 addServeCommand(program);
 addOperatorCommands(program);
 addCommentCommands(program);
+addMoneyCommands(program);
 
 try {
   await program.parseAsync();
