@@ -44,6 +44,15 @@ CREATE TABLE "favourites" (
 	CONSTRAINT "favourites_user_id_shop_id_pk" PRIMARY KEY("user_id","shop_id")
 );
 --> statement-breakpoint
+CREATE TABLE "impact_ledger" (
+	"reservation_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"grams" integer NOT NULL,
+	"factor" double precision NOT NULL,
+	"co2e_grams" integer NOT NULL,
+	"saved_yen" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "allowances" (
 	"key" text PRIMARY KEY NOT NULL,
 	"used" integer NOT NULL,
@@ -243,6 +252,8 @@ ALTER TABLE "handovers" ADD CONSTRAINT "handovers_reservation_id_reservations_id
 ALTER TABLE "handovers" ADD CONSTRAINT "handovers_clerk_id_users_id_fk" FOREIGN KEY ("clerk_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "impact_ledger" ADD CONSTRAINT "impact_ledger_reservation_id_reservations_id_fk" FOREIGN KEY ("reservation_id") REFERENCES "public"."reservations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "impact_ledger" ADD CONSTRAINT "impact_ledger_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_reservation_id_reservations_id_fk" FOREIGN KEY ("reservation_id") REFERENCES "public"."reservations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -268,6 +279,7 @@ CREATE INDEX "sign_in_links_email_index" ON "sign_in_links" USING btree ("email"
 CREATE INDEX "handovers_shop_id_code_index" ON "handovers" USING btree ("shop_id","code");--> statement-breakpoint
 CREATE INDEX "handovers_clerk_id_index" ON "handovers" USING btree ("clerk_id");--> statement-breakpoint
 CREATE INDEX "favourites_shop_id_index" ON "favourites" USING btree ("shop_id");--> statement-breakpoint
+CREATE INDEX "impact_ledger_user_id_index" ON "impact_ledger" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "allowances_resets_at_index" ON "allowances" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "listings_shop_id_pickup_start_index" ON "listings" USING btree ("shop_id","pickup_start");--> statement-breakpoint
 CREATE INDEX "listings_on_sale_by_end" ON "listings" USING btree ("pickup_end") WHERE "listings"."status" in ('open', 'soldOut');--> statement-breakpoint

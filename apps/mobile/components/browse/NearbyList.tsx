@@ -5,7 +5,6 @@ import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ImpactPanel from '@/components/impact/ImpactPanel';
-import LastCallStrip from '@/components/impact/LastCallStrip';
 import ListingCard from '@/components/listing/ListingCard';
 import ListEnd from '@/components/shared/ListEnd';
 import OutdatedNotice from '@/components/shared/OutdatedNotice';
@@ -79,7 +78,6 @@ export default function NearbyList(): ReactElement {
         ListHeaderComponent={
           <View className="gap-3 px-4 pb-2 pt-1">
             <NextPickup />
-            <LastCallStrip />
             {entries.length > 0 && (
               <View className="flex-row items-center justify-between">
                 <Text variant="heading" role="heading">

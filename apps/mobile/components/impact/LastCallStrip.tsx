@@ -1,3 +1,0 @@
-export default function LastCallStrip(): null {
-  return null;
-}
