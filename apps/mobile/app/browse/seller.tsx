@@ -18,7 +18,7 @@ export default function SellerScreen({ route }: ScreenProps<'Seller'>): ReactEle
       <QueryView query={query}>
         {(shop) => (
           <>
-            <Card title={shop.name}>
+            <Card title={shop.name} className="gap-2">
               <FactRow label={t('shops.seller.name')} value={shop.sellerName || notStated} />
               <FactRow
                 label={t('shops.seller.representative')}
@@ -27,7 +27,7 @@ export default function SellerScreen({ route }: ScreenProps<'Seller'>): ReactEle
               <FactRow label={t('shops.form.address')} value={shop.address} />
               <FactRow label={t('shops.form.phone')} value={shop.phone} />
             </Card>
-            <Card title={t('shops.seller.terms')}>
+            <Card title={t('shops.seller.terms')} className="gap-2">
               <Text>{t('shops.seller.price')}</Text>
               <Text>{t('shops.seller.delivery')}</Text>
               <Text>{t('shops.seller.cancelling')}</Text>

@@ -101,10 +101,10 @@ export default function ProfileForm({ shop }: { shop?: Shop }): ReactElement {
           label={t('shops.seller.representative')}
         />
       </Card>
-      <Card title={t('shops.form.hours')}>
+      <Card title={t('shops.form.hours')} className="gap-2">
         <HoursField hours={openings.value ?? []} onChange={openings.onChange} />
       </Card>
-      <Card title={t('shops.form.photos')}>
+      <Card title={t('shops.form.photos')} className="gap-2">
         <PhotosField most={MOST_SHOP_PHOTOS} urls={photos.value ?? []} onChange={photos.onChange} />
       </Card>
     </Screen>
