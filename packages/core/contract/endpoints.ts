@@ -13,7 +13,6 @@ import { reservationEndpoints } from './reservations';
 import { reviewEndpoints } from './reviews';
 import { shopEndpoints } from './shops';
 import { systemEndpoints } from './system';
-import { teamEndpoints } from './team';
 
 /** Every route under `/v1`. The server registers from it and the app takes its types from it. */
 export const endpoints = {
@@ -31,7 +30,6 @@ export const endpoints = {
   ...reviewEndpoints,
   ...shopEndpoints,
   ...systemEndpoints,
-  ...teamEndpoints,
 };
 
 export type EndpointKey = keyof typeof endpoints;

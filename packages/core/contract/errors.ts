@@ -12,7 +12,6 @@ import { reservationErrors } from './reservations';
 import { reviewErrors } from './reviews';
 import { shopErrors } from './shops';
 import { systemErrors } from './system';
-import { teamErrors } from './team';
 
 export const errors = {
   ...accountErrors,
@@ -28,7 +27,6 @@ export const errors = {
   ...reviewErrors,
   ...shopErrors,
   ...systemErrors,
-  ...teamErrors,
 };
 
 export type ErrorCode = keyof typeof errors;

@@ -19,7 +19,6 @@ import { reviewsModule } from './reviews/module';
 import { sessionsModule } from './sessions/module';
 import { shopsModule } from './shops/module';
 import { systemModule } from './system/module';
-import { teamModule } from './team/module';
 
 /** Reactions run in this order. */
 export const modules: Module[] = [
@@ -30,7 +29,6 @@ export const modules: Module[] = [
   placesModule,
   photosModule,
   shopsModule,
-  teamModule,
   listingsModule,
   reservationsModule,
   editingModule,
