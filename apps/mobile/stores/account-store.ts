@@ -9,10 +9,11 @@ export type AccountStore<State> = UseBoundStore<StoreApi<State>> & {
   saved: () => Promise<void>;
 };
 
-/** A store of plain data that is saved for the signed-in account and wiped with its session. */
+/** A store of plain data that is saved for the signed-in account and, by default, wiped with its session. */
 export function accountStore<State extends object>(
   name: string,
   initial: State,
+  keyOf: (userId: string, name: string) => string = accountKey,
 ): AccountStore<State> {
   const store = create<State>(() => initial);
   let owner: string | undefined;
@@ -22,7 +23,7 @@ export function accountStore<State extends object>(
     owner = undefined;
     store.setState(initial, true);
     if (!userId) return;
-    const saved = await AsyncStorage.getItem(accountKey(userId, name));
+    const saved = await AsyncStorage.getItem(keyOf(userId, name));
     if (userId !== currentUserId()) return;
     if (saved) store.setState(JSON.parse(saved) as Partial<State>);
     owner = userId;
@@ -33,7 +34,7 @@ export function accountStore<State extends object>(
     loading = load(userId);
   });
   store.subscribe((state) => {
-    if (owner) saving = AsyncStorage.setItem(accountKey(owner, name), JSON.stringify(state));
+    if (owner) saving = AsyncStorage.setItem(keyOf(owner, name), JSON.stringify(state));
   });
   return Object.assign(store, { loaded: () => loading, saved: () => saving });
 }

@@ -15,9 +15,12 @@ export interface OfflineHandover {
   conflict?: { code: FailureCode; details: ErrorDetails };
 }
 
-export const useOfflineHandovers = accountStore<{ items: OfflineHandover[] }>('offline-handovers', {
-  items: [],
-});
+// Food has left the shop, so these outlast a sign-out or a 401 and go when that account returns.
+export const useOfflineHandovers = accountStore<{ items: OfflineHandover[] }>(
+  'offline-handovers',
+  { items: [] },
+  (userId, name) => `unsent/${userId}/${name}`,
+);
 
 function replace(nonce: string, ...replacements: OfflineHandover[]): void {
   useOfflineHandovers.setState(({ items }) => ({

@@ -52,3 +52,9 @@ jest.mock('@maplibre/maplibre-react-native', () => ({
   Images: 'Images',
 }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  getPermissionsAsync: jest.fn(async () => ({ granted: true, status: 'granted' })),
+}));

@@ -90,6 +90,6 @@ export const accountErrors = {
   email_taken: [409, 'This e-mail address already has an account'],
   wrong_credentials: [401, 'The e-mail address or password is wrong'],
   sign_in_again: [403, 'Sign in again first'],
-  still_shop_owner: [409, 'Hand your shop over before deleting your account'],
+  still_shop_owner: [409, 'An account that owns a shop cannot be deleted'],
   link_invalid: [400, 'This link has expired or was already used'],
 } as const satisfies ErrorTable;

@@ -9,8 +9,6 @@ import { SLOT_MS, lastSlot } from '@food-rescue/core/rules/slots';
 import type { Clock } from '../ports/clock';
 import { clientFor, type Client } from './client';
 
-/** Fictional people, shops and rescues, made through the API. */
-
 export const SHIBUYA = { lat: 35.658, lng: 139.7016 };
 
 /** A test server, or an API process. */

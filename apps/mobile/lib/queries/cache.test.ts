@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { call } from '@/lib/api/client';
 import { noteServerTime, serverNow } from '@/lib/clock';
 import { accountStore } from '@/stores/account-store';
+import { keepHandover, useOfflineHandovers } from '@/stores/offline-handovers';
 import { currentUserId, useSession } from '@/stores/session';
 import { signIn } from '@/testing/render';
 import { ticket } from '@/testing/samples';
@@ -57,6 +58,19 @@ test('an ended session wipes its account, and nothing reaches the next one', asy
   await signIn('second');
   expect(accountCache().client.getQueryData(TICKET_KEY)).toBeUndefined();
   expect(notes.getState().text).toBe('');
+});
+
+test('an unsent handover outlasts its session, for that account alone', async () => {
+  await signIn('clerk');
+  const handover = { shopId: 'shop', orderId: 'order', code: '012345', nonce: 'scan' };
+  await keepHandover(handover);
+  const keptFor = async (userId) => {
+    await signIn(userId);
+    await useOfflineHandovers.loaded();
+    return useOfflineHandovers.getState().items;
+  };
+  expect(await keptFor('colleague')).toEqual([]);
+  expect(await keptFor('clerk')).toEqual([handover]);
 });
 
 test('a wrong password or a late refusal of an old token signs nobody out', async () => {
