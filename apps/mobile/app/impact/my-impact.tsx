@@ -32,7 +32,7 @@ export default function MyImpactScreen(): ReactElement {
               }}
             />
           ) : (
-            <Card title={t('impact.rescues')}>
+            <Card title={t('impact.rescues')} className="gap-3">
               <Text variant="display" color="leaf">
                 {totals.rescues}
               </Text>

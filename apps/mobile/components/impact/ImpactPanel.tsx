@@ -11,7 +11,11 @@ export default function ImpactPanel(): ReactElement {
   const navigation = useNavigation();
   const { data } = useMyImpact();
   return (
-    <Card title={t('impact.title')} onPress={() => navigation.navigate('MyImpact')}>
+    <Card
+      title={t('impact.title')}
+      className="gap-3"
+      onPress={() => navigation.navigate('MyImpact')}
+    >
       {data?.rescues ? <SavingsFigures savings={data} /> : <Text>{t('impact.invitation')}</Text>}
     </Card>
   );

@@ -16,10 +16,11 @@ import { toReservation } from './views';
 // A user's row is the lock that keeps their count of holds, and their keys, true across listings.
 const LOCK_USERS = 'select id from users where id = any($1::uuid[]) order by id for no key update';
 
+// Planned each time: a plan kept from when the table was small would scan all of it.
 const USERS_STANDING = `
   select wish.user_id as "userId",
-    (select count(*) from reservations
-      where user_id = wish.user_id and status = 'held' and hold_expires_at > $3) as holds,
+    (select count(*) filter (where status = 'held' and hold_expires_at > $3) from reservations
+      where user_id = wish.user_id and status in ('held', 'paid')) as holds,
     (select id from reservations
       where user_id = wish.user_id and idempotency_key = wish.key) as "earlierId"
   from unnest($1::uuid[], $2::text[]) as wish (user_id, key)`;
@@ -47,7 +48,6 @@ async function lockUsers(
   const { rows } = await tx.query<{ userId: string; holds: number; earlierId: string | null }>(
     USERS_STANDING,
     [userIds, wishes.map(({ idempotencyKey }) => idempotencyKey ?? null), now.toISOString()],
-    'users standing',
   );
   const earlierIds = rows.flatMap(({ earlierId }) => earlierId ?? []);
   const earlier = earlierIds.length
