@@ -1,6 +1,5 @@
 interface Failure {
   code?: unknown;
-  constraint?: unknown;
   message?: unknown;
 }
 
@@ -8,10 +7,6 @@ interface Failure {
 export function rootCause(error: unknown): Failure {
   if (!(error instanceof Error)) return {};
   return error.cause instanceof Error ? rootCause(error.cause) : error;
-}
-
-export function violates(error: unknown, constraint: string): boolean {
-  return rootCause(error).constraint === constraint;
 }
 
 export function isDeadlock(error: unknown): boolean {
